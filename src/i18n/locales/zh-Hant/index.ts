@@ -1,0 +1,15 @@
+export { default as broadcasts } from './broadcasts.json';
+export { default as common } from './common.json';
+export { default as guide } from './guide.json';
+export { default as hazardMaps } from './hazardMaps.json';
+export { default as home } from './home.json';
+export { default as notifications } from './notifications.json';
+export { default as orders } from './orders.json';
+export { default as outages } from './outages.json';
+export { default as settings } from './settings.json';
+export { default as shelters } from './shelters.json';
+export { default as staff } from './staff.json';
+export { default as staffAccounts } from './staffAccounts.json';
+export { default as staffOrders } from './staffOrders.json';
+export { default as staffShelters } from './staffShelters.json';
+export { default as weather } from './weather.json';
