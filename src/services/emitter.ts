@@ -1,0 +1,23 @@
+/** Removes the listener that a `subscribe` or `on…` call added. */
+export type Unsubscribe = () => void;
+
+export interface Emitter<Value> {
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+  emit: (value: Value) => void;
+}
+
+/** Creates the listener list behind one of a service's subscription methods. */
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      [...listeners].forEach(listener => listener(value));
+    },
+  };
+}

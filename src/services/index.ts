@@ -1,0 +1,18 @@
+export type * from './appInfo';
+export * from './audio';
+export type * from './backgroundTasks';
+export type * from './clipboard';
+export type * from './documentPicker';
+export * from './emitter';
+export type * from './files';
+export type * from './keyValueStorage';
+export type * from './linking';
+export type * from './locale';
+export type * from './location';
+export type * from './networkStatus';
+export type * from './permissionStatus';
+export type * from './push';
+export type * from './secureStorage';
+export type * from './services';
+export * from './ServicesContext';
+export type * from './webView';

@@ -1,0 +1,6 @@
+/** Storage for credentials, backed by the iOS Keychain and the Android Keystore. */
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}

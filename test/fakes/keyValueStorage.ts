@@ -1,0 +1,26 @@
+import type { KeyValueStorage } from '../../src/services';
+
+export interface FakeKeyValueStorage extends KeyValueStorage {
+  items: Map<string, string>;
+}
+
+export function createFakeKeyValueStorage(): FakeKeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    getAllKeys: async () => [...items.keys()],
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+    async setMany(entries) {
+      Object.entries(entries).forEach(([key, value]) => items.set(key, value));
+    },
+    async removeMany(keys) {
+      keys.forEach(key => items.delete(key));
+    },
+  };
+}
