@@ -1,0 +1,59 @@
+// Package postgres provides the connection pool, transactions and migrations.
+// The SQL itself lives in the package of each subject.
+package postgres
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+const (
+	defaultMaxConnections = 16
+	defaultConnectTimeout = 5 * time.Second
+)
+
+// Querier is the subset of pgx that both DB and Tx implement.
+type Querier interface {
+	Exec(ctx context.Context, sql string, args ...any) (pgconn.CommandTag, error)
+	Query(ctx context.Context, sql string, args ...any) (pgx.Rows, error)
+	QueryRow(ctx context.Context, sql string, args ...any) pgx.Row
+}
+
+// DB is a connection pool.
+type DB struct {
+	*pgxpool.Pool
+}
+
+// Open connects to databaseURL and verifies the connection. Its error names
+// the address and omits the password.
+func Open(ctx context.Context, databaseURL string) (*DB, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultMaxConnections
+	}
+	if config.ConnConfig.ConnectTimeout == 0 {
+		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		// pgx reports one line per resolved address; the last has the cause.
+		lines := strings.Split(err.Error(), "\n")
+		return nil, fmt.Errorf("cannot connect to PostgreSQL at %s:%d (DATABASE_URL): %s",
+			config.ConnConfig.Host, config.ConnConfig.Port, strings.TrimSpace(lines[len(lines)-1]))
+	}
+	return &DB{Pool: pool}, nil
+}

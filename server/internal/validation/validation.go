@@ -1,0 +1,102 @@
+// Package validation checks input structs against their `validate` tags.
+//
+// String lengths (min, max) count Unicode code points. Two tags are added to
+// the validator's own: `text` refuses NUL and invalid UTF-8, which PostgreSQL
+// cannot store, and `language` accepts a language.Code.
+package validation
+
+import (
+	"errors"
+	"fmt"
+	"reflect"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"github.com/go-playground/validator/v10"
+
+	"machikoe/server/internal/apperror"
+	"machikoe/server/internal/language"
+)
+
+const byteOrderMark = '\uFEFF'
+
+var (
+	validate       = newValidator()
+	fieldPathFixer = strings.NewReplacer("[", ".", "]", "")
+)
+
+// Check returns an apperror.Error that lists every invalid field of input.
+// A field is named by its json tag, or else by its name in lower camel case.
+func Check(input any) error {
+	err := validate.Struct(input)
+	if err == nil {
+		return nil
+	}
+	failures, ok := errors.AsType[validator.ValidationErrors](err)
+	if !ok {
+		return fmt.Errorf("validate %T: %w", input, err)
+	}
+
+	fields := make([]apperror.FieldError, len(failures))
+	for index, failure := range failures {
+		_, path, _ := strings.Cut(failure.Namespace(), ".")
+		fields[index] = apperror.FieldError{Field: fieldPathFixer.Replace(path), Code: getFieldCode(failure)}
+	}
+	return apperror.Invalid(fields...)
+}
+
+// TrimText removes the surrounding characters that JavaScript's trim removes,
+// so that the app and the server measure the same length.
+func TrimText(text string) string {
+	return strings.TrimFunc(text, func(character rune) bool {
+		return unicode.IsSpace(character) || character == byteOrderMark
+	})
+}
+
+func newValidator() *validator.Validate {
+	instance := validator.New(validator.WithRequiredStructEnabled())
+	instance.RegisterTagNameFunc(getJSONName)
+	if err := errors.Join(
+		instance.RegisterValidation("text", isStorableText),
+		instance.RegisterValidation("language", isLanguageCode),
+	); err != nil {
+		panic(err)
+	}
+	return instance
+}
+
+func isStorableText(field validator.FieldLevel) bool {
+	text := field.Field().String()
+	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+}
+
+func isLanguageCode(field validator.FieldLevel) bool {
+	return language.Code(field.Field().String()).IsValid()
+}
+
+func getJSONName(field reflect.StructField) string {
+	if name, _, _ := strings.Cut(field.Tag.Get("json"), ","); name != "" {
+		return name
+	}
+	name := strings.ReplaceAll(field.Name, "ID", "Id")
+	return strings.ToLower(name[:1]) + name[1:]
+}
+
+func getFieldCode(failure validator.FieldError) string {
+	kind := failure.Kind()
+	hasLength := kind == reflect.String || kind == reflect.Slice || kind == reflect.Map
+
+	switch tag := failure.Tag(); {
+	case strings.HasPrefix(tag, "required"), hasLength && tag == "min" && failure.Param() == "1":
+		return apperror.FieldRequired
+	case hasLength && tag == "min":
+		return apperror.FieldTooShort
+	case hasLength && tag == "max":
+		return apperror.FieldTooLong
+	case tag == "min", tag == "max", tag == "gte", tag == "lte":
+		return apperror.FieldOutOfRange
+	default:
+		return apperror.FieldInvalid
+	}
+}
