@@ -18,10 +18,13 @@ const (
 	KindUnauthenticated
 	KindForbidden
 	KindNotFound
+	KindMethodNotAllowed
 	KindConflict
+	KindGone
 	KindTimeout
 	KindTooLarge
 	KindRateLimited
+	KindNotImplemented
 	KindUpstreamFailed
 	KindUnavailable
 )
@@ -29,7 +32,7 @@ const (
 // Error is a failure that is safe to show to the client.
 type Error struct {
 	Kind Kind
-	// Code is stable. The app selects its translated message by it.
+	// Code is stable and in snake case. The app selects its translated message by it.
 	Code string
 	// Message is for developers and logs.
 	Message string
@@ -43,14 +46,16 @@ type FieldError struct {
 	// Field is the dotted JSON path, such as "translations.en.title".
 	Field string
 	Code  string
+	// Parameter is the rule's limit, such as "80", if it has one.
+	Parameter string
 }
 
 // The values of FieldError.Code that any input can produce.
 const (
 	FieldRequired   = "required"
-	FieldTooLong    = "tooLong"
-	FieldTooShort   = "tooShort"
-	FieldOutOfRange = "outOfRange"
+	FieldTooLong    = "too_long"
+	FieldTooShort   = "too_short"
+	FieldOutOfRange = "out_of_range"
 	FieldInvalid    = "invalid"
 )
 
@@ -65,12 +70,12 @@ func New(kind Kind, code, format string, args ...any) *Error {
 
 // Malformed reports a request that cannot be parsed.
 func Malformed(format string, args ...any) *Error {
-	return New(KindMalformed, "malformedRequest", format, args...)
+	return New(KindMalformed, "malformed_request", format, args...)
 }
 
 // Invalid reports input that was parsed and breaks a validation rule.
 func Invalid(fields ...FieldError) *Error {
-	err := New(KindInvalid, "validationFailed", "invalid fields: %v", fields)
+	err := New(KindInvalid, "validation_failed", "invalid fields: %v", fields)
 	err.Fields = fields
 	return err
 }
@@ -82,7 +87,7 @@ func InvalidField(field, code string) *Error {
 
 // NotFound reports a missing record.
 func NotFound(format string, args ...any) *Error {
-	return New(KindNotFound, "notFound", format, args...)
+	return New(KindNotFound, "not_found", format, args...)
 }
 
 // Conflict reports an action that the record's current state does not allow.
@@ -92,7 +97,7 @@ func Conflict(code, format string, args ...any) *Error {
 
 // TooLarge reports a body or file above maxBytes.
 func TooLarge(maxBytes int64) *Error {
-	return New(KindTooLarge, "payloadTooLarge", "the content exceeds the limit of %d bytes", maxBytes)
+	return New(KindTooLarge, "payload_too_large", "the content exceeds the limit of %d bytes", maxBytes)
 }
 
 // CheckVersion returns a conflict unless the version that the client read is
@@ -101,7 +106,7 @@ func CheckVersion(requestVersion, storedVersion int) error {
 	if requestVersion == storedVersion {
 		return nil
 	}
-	return Conflict("versionConflict", "version %d does not match the stored version %d", requestVersion, storedVersion)
+	return Conflict("version_conflict", "version %d does not match the stored version %d", requestVersion, storedVersion)
 }
 
 // GetCode returns the Code of the Error in err's chain, or "" if there is none.

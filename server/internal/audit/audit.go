@@ -17,10 +17,10 @@ type Actor struct {
 }
 
 // CommandLineActor performs the actions that have no signed-in user.
-var CommandLineActor = Actor{Email: "command line"}
+var CommandLineActor = Actor{}
 
-// Action is a value of AuditAction in openapi.yaml. Each subject package
-// declares the actions that it records.
+// Action is a subject and a verb, such as "broadcast.publish". Each subject
+// package declares the actions that it records.
 type Action string
 
 // Entry describes one action.

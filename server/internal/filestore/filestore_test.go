@@ -59,7 +59,7 @@ func TestStage_StopsReadingAboveLimit(t *testing.T) {
 
 	_, err := store.Stage(source, 10)
 
-	assert.Equal(t, "payloadTooLarge", apperror.GetCode(err))
+	assert.Equal(t, "payload_too_large", apperror.GetCode(err))
 	assert.Equal(t, 989, source.Len())
 	assert.Zero(t, countStagedFiles(t, directory))
 }

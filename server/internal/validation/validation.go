@@ -22,8 +22,8 @@ import (
 const byteOrderMark = '\uFEFF'
 
 var (
-	validate       = newValidator()
-	fieldPathFixer = strings.NewReplacer("[", ".", "]", "")
+	validate          = newValidator()
+	fieldPathReplacer = strings.NewReplacer("[", ".", "]", "")
 )
 
 // Check returns an apperror.Error that lists every invalid field of input.
@@ -40,8 +40,7 @@ func Check(input any) error {
 
 	fields := make([]apperror.FieldError, len(failures))
 	for index, failure := range failures {
-		_, path, _ := strings.Cut(failure.Namespace(), ".")
-		fields[index] = apperror.FieldError{Field: fieldPathFixer.Replace(path), Code: getFieldCode(failure)}
+		fields[index] = toFieldError(failure)
 	}
 	return apperror.Invalid(fields...)
 }
@@ -83,20 +82,22 @@ func getJSONName(field reflect.StructField) string {
 	return strings.ToLower(name[:1]) + name[1:]
 }
 
-func getFieldCode(failure validator.FieldError) string {
+func toFieldError(failure validator.FieldError) apperror.FieldError {
+	_, path, _ := strings.Cut(failure.Namespace(), ".")
+	field, limit := fieldPathReplacer.Replace(path), failure.Param()
 	kind := failure.Kind()
 	hasLength := kind == reflect.String || kind == reflect.Slice || kind == reflect.Map
 
 	switch tag := failure.Tag(); {
-	case strings.HasPrefix(tag, "required"), hasLength && tag == "min" && failure.Param() == "1":
-		return apperror.FieldRequired
+	case strings.HasPrefix(tag, "required"), hasLength && tag == "min" && limit == "1":
+		return apperror.FieldError{Field: field, Code: apperror.FieldRequired}
 	case hasLength && tag == "min":
-		return apperror.FieldTooShort
+		return apperror.FieldError{Field: field, Code: apperror.FieldTooShort, Parameter: limit}
 	case hasLength && tag == "max":
-		return apperror.FieldTooLong
+		return apperror.FieldError{Field: field, Code: apperror.FieldTooLong, Parameter: limit}
 	case tag == "min", tag == "max", tag == "gte", tag == "lte":
-		return apperror.FieldOutOfRange
+		return apperror.FieldError{Field: field, Code: apperror.FieldOutOfRange, Parameter: limit}
 	default:
-		return apperror.FieldInvalid
+		return apperror.FieldError{Field: field, Code: apperror.FieldInvalid}
 	}
 }

@@ -26,22 +26,22 @@ func TestCheck_CountsCodePoints(t *testing.T) {
 
 func TestCheck_ReportsFieldAndCode(t *testing.T) {
 	cases := map[string]struct {
-		input       exampleInput
-		field, code string
+		input                  exampleInput
+		field, code, parameter string
 	}{
-		"empty":            {exampleInput{}, "titleJa", "required"},
-		"81 code points":   {exampleInput{TitleJa: strings.Repeat("あ", 81)}, "titleJa", "tooLong"},
-		"NUL":              {exampleInput{TitleJa: "a\x00"}, "titleJa", "invalid"},
-		"invalid UTF-8":    {exampleInput{TitleJa: "a\xff"}, "titleJa", "invalid"},
-		"number too large": {exampleInput{TitleJa: "a", Capacity: 11}, "capacity", "outOfRange"},
-		"list too long":    {exampleInput{TitleJa: "a", DistrictIDs: []string{"a", "b"}}, "districtIds", "tooLong"},
-		"unknown language": {exampleInput{TitleJa: "a", Names: map[language.Code]string{"de": "a"}}, "names.de", "invalid"},
+		"empty":            {exampleInput{}, "titleJa", "required", ""},
+		"81 code points":   {exampleInput{TitleJa: strings.Repeat("あ", 81)}, "titleJa", "too_long", "80"},
+		"NUL":              {exampleInput{TitleJa: "a\x00"}, "titleJa", "invalid", ""},
+		"invalid UTF-8":    {exampleInput{TitleJa: "a\xff"}, "titleJa", "invalid", ""},
+		"number too large": {exampleInput{TitleJa: "a", Capacity: 11}, "capacity", "out_of_range", "10"},
+		"list too long":    {exampleInput{TitleJa: "a", DistrictIDs: []string{"a", "b"}}, "districtIds", "too_long", "1"},
+		"unknown language": {exampleInput{TitleJa: "a", Names: map[language.Code]string{"de": "a"}}, "names.de", "invalid", ""},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			err := validation.Check(testCase.input)
 
-			assert.Equal(t, []apperror.FieldError{{Field: testCase.field, Code: testCase.code}}, apperror.GetFields(err))
+			assert.Equal(t, []apperror.FieldError{{Field: testCase.field, Code: testCase.code, Parameter: testCase.parameter}}, apperror.GetFields(err))
 		})
 	}
 }
