@@ -1286,11 +1286,17 @@ components:
       properties:
         email: { type: string, maxLength: 254 }
         password: { type: string }
+        deviceToken:
+          type: string
+          description: From this device's last session. It exempts the attempt from the limits that strangers can exhaust.
     StaffSession:
       type: object
-      required: [token, expiresAt, user]
+      required: [token, deviceToken, expiresAt, user]
       properties:
         token: { type: string }
+        deviceToken:
+          type: string
+          description: Kept after sign-out and sent with the next sign-in. It grants no access.
         expiresAt: { type: string, format: date-time }
         user: { $ref: '#/components/schemas/StaffUser' }
     NewPassword:
