@@ -57,3 +57,12 @@ func (b *Bus) Announce(ctx context.Context, tx *postgres.Tx, resources ...Resour
 	})
 	return nil
 }
+
+// ParsePayload returns the resources in a payload of Channel.
+func ParsePayload(payload string) []Resource {
+	var resources []Resource
+	for name := range strings.SplitSeq(payload, ",") {
+		resources = append(resources, Resource(name))
+	}
+	return resources
+}
