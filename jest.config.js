@@ -13,7 +13,12 @@ const transpiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/scripts'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/test',
+    '<rootDir>/scripts',
+    '<rootDir>/webview',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

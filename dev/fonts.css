@@ -1,0 +1,34 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  font-weight: 100 900;
+  src: url('../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: 'Inter-Medium';
+  font-weight: 100 900;
+  src: url('../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: 'Inter-SemiBold';
+  font-weight: 100 900;
+  src: url('../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Inter-Bold';
+  font-weight: 100 900;
+  src: url('../src/assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: 'BIZUDPGothic-Regular';
+  font-weight: 100 900;
+  src: url('../src/assets/fonts/BIZUDPGothic-Regular.ttf');
+}
+@font-face {
+  font-family: 'BIZUDPGothic-Bold';
+  font-weight: 100 900;
+  src: url('../src/assets/fonts/BIZUDPGothic-Bold.ttf');
+}
+@font-face {
+  font-family: 'MaterialIcons-Regular';
+  src: url('../node_modules/@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}

@@ -1,0 +1,21 @@
+import type { KeyValueStorage } from '../../src/services';
+
+export function createBrowserStorage(prefix: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async key => localStorage.removeItem(prefix + key),
+    async setMany(entries) {
+      Object.entries(entries).forEach(([key, value]) =>
+        localStorage.setItem(prefix + key, value),
+      );
+    },
+    async removeMany(keys) {
+      keys.forEach(key => localStorage.removeItem(prefix + key));
+    },
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length)),
+  };
+}
