@@ -20,6 +20,7 @@ module.exports = {
     '<rootDir>/webview',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${transpiledPackages.join('|')})/)`,
