@@ -1,0 +1,88 @@
+import type { PropsWithChildren } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, shadows, spacing, useTheme } from '../../theme';
+import { Text } from './Text';
+
+export interface DialogProps extends PropsWithChildren {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  /** Called by Android's back button and the screen reader's escape gesture. */
+  onCancel: () => void;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  onCancel,
+  children,
+}: DialogProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
+        <View
+          onAccessibilityEscape={onCancel}
+          style={[
+            styles.dialog,
+            {
+              backgroundColor: colors.surface,
+              marginTop: insets.top + spacing.lg,
+              marginBottom: insets.bottom + spacing.lg,
+            },
+          ]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 358,
+    flexShrink: 1,
+    borderRadius: radii.sheet,
+    ...shadows.raised,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+});

@@ -1,0 +1,53 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
+import { useTheme } from '../theme';
+import { navigationRef, openPendingBroadcast } from './navigationRef';
+import type { RootStackParamList, RouteName } from './routes';
+import { screens } from './screens';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// ScreenMap has already checked each component against its route's parameters.
+const screenEntries = Object.entries(screens) as [RouteName, ComponentType][];
+
+export function RootNavigator({
+  initialState,
+}: {
+  initialState?: InitialState;
+}) {
+  const { colors, isDark } = useTheme();
+  const isReducedMotion = useIsReducedMotion();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background },
+      }}
+      onReady={openPendingBroadcast}
+    >
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{
+          headerShown: false,
+          animation: isReducedMotion ? 'none' : 'default',
+        }}
+      >
+        {screenEntries.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ScreenMap } from '../routes';
+
+declare module '../routes' {
+  interface RouteParams {
+    StaffOrderEditor: undefined;
+    StaffTemplates: undefined;
+  }
+}
+
+export const staffOrderScreens: ScreenMap = {};

@@ -1,0 +1,3 @@
+export function NotificationsOffNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeatherBanner() {
+  return null;
+}
