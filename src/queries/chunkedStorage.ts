@@ -28,12 +28,15 @@ export function createChunkedStorage(storage: KeyValueStorage): AsyncStorage {
 
     async setItem(key, value) {
       const chunks = splitIntoChunks(value);
-      const entries = Object.fromEntries(
-        chunks.map((chunk, index) => [`${key}.${index}`, chunk]),
-      );
-      await storage.setMany({ ...entries, [key]: String(chunks.length) });
-      const chunkKeys = await listChunkKeys(key);
-      await storage.removeMany(chunkKeys.filter(name => !(name in entries)));
+      const entries = { [key]: String(chunks.length) };
+      // Surplus chunks are emptied, not removed, to keep to one transaction.
+      for (const chunkKey of await listChunkKeys(key)) {
+        entries[chunkKey] = '';
+      }
+      chunks.forEach((chunk, index) => {
+        entries[`${key}.${index}`] = chunk;
+      });
+      await storage.setMany(entries);
     },
 
     async removeItem(key) {

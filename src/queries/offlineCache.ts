@@ -16,28 +16,16 @@ import { queryKeys } from './queryKeys';
 const FORMAT_VERSION = '1';
 const SAVE_INTERVAL_MS = 250;
 
-let persistOptions: PersistQueryClientOptions | null = null;
+let deviceStorage: KeyValueStorage | null = null;
 
 /** Restores the public queries from `storage`, then saves them on every change. */
 export async function restoreOfflineCache(
   storage: KeyValueStorage,
 ): Promise<Unsubscribe> {
-  persistOptions = {
-    queryClient,
-    buster: FORMAT_VERSION,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: isStoredQuery,
-      shouldDehydrateMutation: () => false,
-    },
-    persister: createAsyncStoragePersister({
-      storage: createChunkedStorage(storage),
-      key: 'offlineCache',
-      throttleTime: SAVE_INTERVAL_MS,
-      serialize: serializeWithoutErrors,
-    }),
-  };
-  const [stopSaving, restoration] = persistQueryClient(persistOptions);
+  deviceStorage = storage;
+  const [stopSaving, restoration] = persistQueryClient(
+    createPersistOptions(storage),
+  );
   // The library has discarded an unreadable cache, and the app starts without it.
   await restoration.catch(() => undefined);
   return stopSaving;
@@ -45,8 +33,9 @@ export async function restoreOfflineCache(
 
 /** Saves now. A background task calls this before the system suspends it. */
 export async function saveOfflineCache(): Promise<void> {
-  if (persistOptions) {
-    await persistQueryClientSave(persistOptions);
+  if (deviceStorage) {
+    // A persister of its own, because a throttled one resolves before it writes.
+    await persistQueryClientSave(createPersistOptions(deviceStorage));
   }
 }
 
@@ -63,6 +52,26 @@ export function getOfflineCacheByteCount(): number {
   });
   const text = queries.map(query => JSON.stringify(query.state.data)).join('');
   return new Blob([text]).size;
+}
+
+function createPersistOptions(
+  storage: KeyValueStorage,
+): PersistQueryClientOptions {
+  return {
+    queryClient,
+    buster: FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: isStoredQuery,
+      shouldDehydrateMutation: () => false,
+    },
+    persister: createAsyncStoragePersister({
+      storage: createChunkedStorage(storage),
+      key: 'offlineCache',
+      throttleTime: SAVE_INTERVAL_MS,
+      serialize: serializeWithoutErrors,
+    }),
+  };
 }
 
 /** Includes a query whose last refresh failed, which the library's default drops. */
