@@ -1070,10 +1070,11 @@ components:
         occupancy: { $ref: '#/components/schemas/ShelterOccupancy' }
     ShelterImportReport:
       type: object
-      required: [rows, ignoredColumns]
+      required: [rows, ignoredColumns, ignoredSheets]
       properties:
         rows: { type: array, items: { $ref: '#/components/schemas/ShelterImportRow' } }
         ignoredColumns: { type: array, items: { type: string } }
+        ignoredSheets: { type: array, items: { type: string } }
     ShelterImportRow:
       type: object
       required: [rowNumber, nameJa, action, changedFields, problems]
@@ -1093,9 +1094,24 @@ components:
       type: object
       required: [code, column, value]
       properties:
-        code: { type: string }
+        code: { $ref: '#/components/schemas/ShelterImportProblemCode' }
         column: { type: string }
-        value: { type: string }
+        value:
+          type: string
+          description: The cell's text. For `duplicate`, the number of the earlier row.
+    ShelterImportProblemCode:
+      type: string
+      enum:
+        - extra_cells
+        - missing_value
+        - too_long
+        - invalid_coordinate
+        - outside_town
+        - duplicate
+        - unreadable_capacity
+        - oversized_capacity
+        - doubtful_flag
+        - restricted_admission
 
     HazardMapKind:
       type: string
