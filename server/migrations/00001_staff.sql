@@ -19,6 +19,14 @@ CREATE TABLE staff_sessions (
 
 CREATE INDEX staff_sessions_user_id ON staff_sessions (user_id);
 
+-- Sign-in attempts, counted across instances. A key is a SHA-256 digest.
+CREATE TABLE attempt_counters (
+    key bytea PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
 -- +goose Down
+DROP TABLE attempt_counters;
 DROP TABLE staff_sessions;
 DROP TABLE staff_users;

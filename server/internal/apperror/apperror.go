@@ -24,6 +24,7 @@ const (
 	KindTimeout
 	KindTooLarge
 	KindRateLimited
+	KindInternal
 	KindNotImplemented
 	KindUpstreamFailed
 	KindUnavailable

@@ -1,0 +1,93 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"slices"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/caarlos0/env/v11"
+
+	"machikoe/server/internal/config"
+	"machikoe/server/internal/postgres"
+)
+
+var defaultVariables = map[string]string{
+	"DATABASE_URL":      "postgres://postgres@localhost:5432/machikoe_dev",
+	"TOWN_DIRECTORY":    "../town",
+	"STORAGE_DIRECTORY": ".storage",
+	"JWT_SECRET":        "development-only-secret-of-32-bytes",
+}
+
+// environment is the configuration and the resources behind it.
+type environment struct {
+	config   config.Config
+	db       *postgres.DB
+	cleanups []func()
+}
+
+func (e *environment) open(ctx context.Context, isTemporary bool) error {
+	variables := env.ToMap(os.Environ())
+	for name, value := range defaultVariables {
+		if variables[name] == "" {
+			variables[name] = value
+		}
+	}
+	if variables["REDIS_URL"] == "" {
+		redis, err := miniredis.Run()
+		if err != nil {
+			return fmt.Errorf("start miniredis: %w", err)
+		}
+		e.cleanups = append(e.cleanups, redis.Close)
+		variables["REDIS_URL"] = "redis://" + redis.Addr()
+	}
+
+	var err error
+	if e.config, err = config.Load(variables); err != nil {
+		return err
+	}
+	if isTemporary {
+		if err := e.useTemporaryResources(); err != nil {
+			return err
+		}
+	}
+
+	if err := createDatabaseIfMissing(ctx, e.config.DatabaseURL); err != nil {
+		return err
+	}
+	if e.db, err = postgres.Open(ctx, e.config.DatabaseURL); err != nil {
+		return err
+	}
+	e.cleanups = append(e.cleanups, e.db.Close)
+	return e.db.Migrate(ctx)
+}
+
+func (e *environment) useTemporaryResources() error {
+	directory, err := os.MkdirTemp("", "machikoe-storage-")
+	if err != nil {
+		return fmt.Errorf("create temporary storage directory: %w", err)
+	}
+	e.cleanups = append(e.cleanups, func() { reportCleanupError(os.RemoveAll(directory)) })
+	e.config.StorageDirectory = directory
+
+	if e.config.DatabaseURL, err = newTemporaryDatabaseURL(e.config.DatabaseURL); err != nil {
+		return err
+	}
+	e.cleanups = append(e.cleanups, func() {
+		reportCleanupError(dropDatabase(context.Background(), e.config.DatabaseURL))
+	})
+	return nil
+}
+
+func (e *environment) close() {
+	for _, cleanUp := range slices.Backward(e.cleanups) {
+		cleanUp()
+	}
+}
+
+func reportCleanupError(err error) {
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "cleanup failed:", err)
+	}
+}

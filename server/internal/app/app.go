@@ -1,0 +1,88 @@
+// Package app wires the server's dependencies. The production entry point,
+// the dev entry point and the tests all start the server through it.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"machikoe/server/internal/change"
+	"machikoe/server/internal/config"
+	"machikoe/server/internal/filestore"
+	"machikoe/server/internal/httpapi"
+	"machikoe/server/internal/jobs"
+	"machikoe/server/internal/postgres"
+	"machikoe/server/internal/responsecache"
+	"machikoe/server/internal/staff"
+	"machikoe/server/internal/town"
+)
+
+// Options is what an entry point injects.
+type Options struct {
+	Config config.Config
+	// DB is migrated. The caller closes it after Close.
+	DB  *postgres.DB
+	Now func() time.Time
+}
+
+// App is one server instance.
+type App struct {
+	// Server exposes the services, for seeding and for tests.
+	Server *httpapi.Server
+	// Handler is what Serve serves. An entry point may wrap it beforehand.
+	Handler http.Handler
+
+	// workers run in the background until their context ends.
+	workers []func(context.Context) error
+}
+
+// New builds an App without starting anything.
+func New(options Options) (*App, error) {
+	townConfig, err := town.Load(options.Config.TownDirectory)
+	if err != nil {
+		return nil, err
+	}
+	files, err := filestore.Open(options.Config.StorageDirectory)
+	if err != nil {
+		return nil, err
+	}
+	server := newServer(options, townConfig, files)
+
+	handler, err := server.NewHandler()
+	if err != nil {
+		return nil, err
+	}
+	runner, err := jobs.NewRunner(options.Config.RedisURL, options.DB, listPeriodicTasks(server))
+	if err != nil {
+		return nil, err
+	}
+	return &App{Server: server, Handler: handler, workers: []func(context.Context) error{runner.Run}}, nil
+}
+
+func newServer(options Options, townConfig town.Config, files *filestore.Store) *httpapi.Server {
+	db, now := options.DB, options.Now
+	cache := responsecache.New(now)
+	changes := &change.Bus{}
+	changes.OnLocalChange(func(...change.Resource) { cache.Invalidate() })
+
+	return &httpapi.Server{
+		DB:             db,
+		Cache:          cache,
+		Changes:        changes,
+		Files:          files,
+		Town:           townConfig,
+		TrustedProxies: options.Config.TrustedProxies,
+		Now:            now,
+
+		Staff: &staff.Service{DB: db, JWTSecret: []byte(options.Config.JWTSecret), Now: now},
+	}
+}
+
+// Close releases what New opened.
+func (a *App) Close() {
+	if err := a.Server.Files.Close(); err != nil {
+		slog.Warn("cannot close the storage directory", "error", err)
+	}
+}

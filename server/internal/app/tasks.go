@@ -1,0 +1,31 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"machikoe/server/internal/httpapi"
+	"machikoe/server/internal/idempotency"
+	"machikoe/server/internal/jobs"
+	"machikoe/server/internal/throttle"
+)
+
+func listPeriodicTasks(server *httpapi.Server) []jobs.PeriodicTask {
+	return []jobs.PeriodicTask{
+		{Name: "delete-expired", Interval: time.Hour, RetryCount: 3, Run: func(ctx context.Context) error {
+			return deleteExpired(ctx, server)
+		}},
+	}
+}
+
+// deleteExpired applies every retention period.
+func deleteExpired(ctx context.Context, server *httpapi.Server) error {
+	now := server.Now()
+	return errors.Join(
+		server.Staff.DeleteExpiredSessions(ctx),
+		throttle.DeleteExpired(ctx, server.DB, now),
+		idempotency.DeleteExpired(ctx, server.DB, now),
+		server.Files.DeleteAbandonedUploads(now),
+	)
+}

@@ -1,0 +1,31 @@
+// Package httpapi implements openapi.yaml. Each resource has one file, whose
+// handlers decode the request, call a subject package and map its result.
+package httpapi
+
+import (
+	"net/netip"
+	"time"
+
+	"machikoe/server/internal/change"
+	"machikoe/server/internal/filestore"
+	"machikoe/server/internal/httpapi/api"
+	"machikoe/server/internal/postgres"
+	"machikoe/server/internal/responsecache"
+	"machikoe/server/internal/staff"
+	"machikoe/server/internal/town"
+)
+
+// Server holds the dependencies of the handlers. Package app fills it.
+type Server struct {
+	api.Unimplemented
+
+	DB             *postgres.DB
+	Cache          *responsecache.Cache
+	Changes        *change.Bus
+	Files          *filestore.Store
+	Town           town.Config
+	TrustedProxies []netip.Prefix
+	Now            func() time.Time
+
+	Staff *staff.Service
+}
