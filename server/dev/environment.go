@@ -1,16 +1,21 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"net/http/httptest"
 	"os"
 	"slices"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/caarlos0/env/v11"
 
+	"machikoe/server/dev/feedstub"
 	"machikoe/server/internal/config"
 	"machikoe/server/internal/postgres"
+	"machikoe/server/internal/town"
 )
 
 var defaultVariables = map[string]string{
@@ -24,6 +29,7 @@ var defaultVariables = map[string]string{
 type environment struct {
 	config   config.Config
 	db       *postgres.DB
+	feeds    *feedstub.Stub
 	cleanups []func()
 }
 
@@ -47,6 +53,9 @@ func (e *environment) open(ctx context.Context, isTemporary bool) error {
 	if e.config, err = config.Load(variables); err != nil {
 		return err
 	}
+	if err := e.startFeedStub(); err != nil {
+		return err
+	}
 	if isTemporary {
 		if err := e.useTemporaryResources(); err != nil {
 			return err
@@ -61,6 +70,25 @@ func (e *environment) open(ctx context.Context, isTemporary bool) error {
 	}
 	e.cleanups = append(e.cleanups, e.db.Close)
 	return e.db.Migrate(ctx)
+}
+
+// startFeedStub replaces the feed addresses that are not set, so that
+// development never contacts a real provider unasked.
+func (e *environment) startFeedStub() error {
+	townConfig, err := town.Load(e.config.TownDirectory)
+	if err != nil {
+		return err
+	}
+	e.feeds = feedstub.New(townConfig, time.Now)
+	feedServer := httptest.NewServer(e.feeds)
+	e.cleanups = append(e.cleanups, feedServer.Close)
+
+	e.config.JMABaseURL = cmp.Or(e.config.JMABaseURL, feedServer.URL)
+	e.config.JMAFeedBaseURL = cmp.Or(e.config.JMAFeedBaseURL, feedServer.URL)
+	if e.config.OutageBaseURL == "" {
+		e.config.OutageBaseURL, e.config.OutageCookie = feedServer.URL, feedstub.OutageCookie
+	}
+	return nil
 }
 
 func (e *environment) useTemporaryResources() error {

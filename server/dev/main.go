@@ -18,6 +18,7 @@ import (
 	"github.com/go-chi/cors"
 
 	"machikoe/server/internal/app"
+	"machikoe/server/internal/push"
 )
 
 func main() {
@@ -41,7 +42,12 @@ func run(seedName string, isTemporary bool) error {
 		return err
 	}
 
-	application, err := app.New(app.Options{Config: environment.config, DB: environment.db, Now: time.Now})
+	application, err := app.New(app.Options{
+		Config:     environment.config,
+		DB:         environment.db,
+		PushSender: push.WebSocketSender{DB: environment.db},
+		Now:        time.Now,
+	})
 	if err != nil {
 		return err
 	}

@@ -13,6 +13,7 @@ import (
 	"machikoe/server/internal/app"
 	"machikoe/server/internal/config"
 	"machikoe/server/internal/postgres"
+	"machikoe/server/internal/push"
 )
 
 func serve(ctx context.Context) error {
@@ -29,7 +30,7 @@ func serve(ctx context.Context) error {
 		return err
 	}
 
-	application, err := app.New(app.Options{Config: settings, DB: db, Now: time.Now})
+	application, err := app.New(app.Options{Config: settings, DB: db, PushSender: push.WebSocketSender{DB: db}, Now: time.Now})
 	if err != nil {
 		return err
 	}

@@ -14,6 +14,7 @@ import (
 	"machikoe/server/internal/httpapi"
 	"machikoe/server/internal/jobs"
 	"machikoe/server/internal/postgres"
+	"machikoe/server/internal/push"
 	"machikoe/server/internal/responsecache"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
@@ -23,8 +24,9 @@ import (
 type Options struct {
 	Config config.Config
 	// DB is migrated. The caller closes it after Close.
-	DB  *postgres.DB
-	Now func() time.Time
+	DB         *postgres.DB
+	PushSender push.Sender
+	Now        func() time.Time
 }
 
 // App is one server instance.
@@ -67,11 +69,14 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 	changes := &change.Bus{}
 	changes.OnLocalChange(func(...change.Resource) { cache.Invalidate() })
 
+	outbox := push.NewOutbox(db, options.PushSender, now)
+
 	return &httpapi.Server{
 		DB:             db,
 		Cache:          cache,
 		Changes:        changes,
 		Files:          files,
+		Outbox:         outbox,
 		Town:           townConfig,
 		TrustedProxies: options.Config.TrustedProxies,
 		Now:            now,

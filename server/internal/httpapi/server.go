@@ -10,6 +10,7 @@ import (
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/httpapi/api"
 	"machikoe/server/internal/postgres"
+	"machikoe/server/internal/push"
 	"machikoe/server/internal/responsecache"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
@@ -23,6 +24,7 @@ type Server struct {
 	Cache          *responsecache.Cache
 	Changes        *change.Bus
 	Files          *filestore.Store
+	Outbox         *push.Outbox
 	Town           town.Config
 	TrustedProxies []netip.Prefix
 	Now            func() time.Time

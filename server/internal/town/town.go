@@ -48,8 +48,9 @@ type WeatherConfig struct {
 
 // OutageConfig identifies the town at its electricity company.
 type OutageConfig struct {
-	Provider               string `json:"provider" validate:"required"`
-	MunicipalityCode       string `json:"municipalityCode" validate:"number,len=5"`
+	// Provider is empty for a town whose company publishes no readable feed.
+	Provider               string `json:"provider"`
+	MunicipalityCode       string `json:"municipalityCode" validate:"required_with=Provider,omitempty,number,len=5"`
 	SourceURL              string `json:"sourceUrl" validate:"http_url"`
 	RefreshIntervalMinutes int    `json:"refreshIntervalMinutes" validate:"min=5"`
 	IsPollingEnabled       bool   `json:"isPollingEnabled"`

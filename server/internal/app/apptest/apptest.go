@@ -6,6 +6,7 @@ import (
 	"context"
 	"net"
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"sync/atomic"
 	"testing"
@@ -16,12 +17,14 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"machikoe/server/dev/feedstub"
 	"machikoe/server/internal/app"
 	"machikoe/server/internal/audit"
 	"machikoe/server/internal/config"
 	"machikoe/server/internal/httpapi/api"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/postgres/postgrestest"
+	"machikoe/server/internal/push"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town/towntest"
 )
@@ -50,6 +53,7 @@ type Instance struct {
 	URL    string
 	Config config.Config
 	Clock  *Clock
+	Feeds  *feedstub.Stub
 	// Public sends requests without a token.
 	Public *Client
 	// Stop shuts the server down gracefully. It also runs after the test.
@@ -59,26 +63,35 @@ type Instance struct {
 }
 
 // Start runs a server until the test ends. Each configure function may change
-// the options first. The feed addresses point at a local server that fails.
+// the options first. The feed addresses point at Instance.Feeds.
 func Start(t testing.TB, configure ...func(*app.Options)) *Instance {
 	t.Helper()
-	feedURL := startFailingFeedServer(t)
-	return start(t, &Clock{}, config.Config{
+	clock := &Clock{}
+	feeds := feedstub.New(towntest.Load(t), clock.Now)
+	feedServer := httptest.NewServer(feeds)
+	t.Cleanup(feedServer.Close)
+
+	instance := start(t, clock, config.Config{
 		DatabaseURL:      postgrestest.NewDatabaseURL(t),
 		RedisURL:         "redis://" + miniredis.RunT(t).Addr(),
 		TownDirectory:    towntest.GetDirectory(),
 		StorageDirectory: t.TempDir(),
 		JWTSecret:        strings.Repeat("test", 8),
-		JMABaseURL:       feedURL,
-		JMAFeedBaseURL:   feedURL,
-		OutageBaseURL:    feedURL,
+		JMABaseURL:       feedServer.URL,
+		JMAFeedBaseURL:   feedServer.URL,
+		OutageBaseURL:    feedServer.URL,
+		OutageCookie:     feedstub.OutageCookie,
 	}, configure)
+	instance.Feeds = feeds
+	return instance
 }
 
 // StartPeer runs a second instance with the same configuration and clock.
 func (i *Instance) StartPeer(configure ...func(*app.Options)) *Instance {
 	i.t.Helper()
-	return start(i.t, i.Clock, i.Config, configure)
+	peer := start(i.t, i.Clock, i.Config, configure)
+	peer.Feeds = i.Feeds
+	return peer
 }
 
 func start(t testing.TB, clock *Clock, settings config.Config, configure []func(*app.Options)) *Instance {
@@ -88,6 +101,9 @@ func start(t testing.TB, clock *Clock, settings config.Config, configure []func(
 		apply(&options)
 	}
 	options.DB = postgrestest.Open(t, options.Config.DatabaseURL)
+	if options.PushSender == nil {
+		options.PushSender = push.WebSocketSender{DB: options.DB}
+	}
 	application, err := app.New(options)
 	require.NoError(t, err)
 	t.Cleanup(application.Close)
