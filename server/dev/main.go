@@ -52,7 +52,7 @@ func run(seedName string, isTemporary bool) error {
 		return err
 	}
 	defer application.Close()
-	if err := seedIfEmpty(ctx, application.Server, seedName); err != nil {
+	if err := seedIfEmpty(ctx, application.Server, seedName, environment.config.TownDirectory); err != nil {
 		return err
 	}
 

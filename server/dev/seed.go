@@ -21,8 +21,8 @@ const (
 // seedStep adds one subject's data through the same services that staff use.
 type seedStep func(ctx context.Context, tx *postgres.Tx, server *httpapi.Server) error
 
-func listSeedSteps(seedName string) ([]seedStep, error) {
-	steps := []seedStep{seedLogins}
+func listSeedSteps(seedName, townDirectory string) ([]seedStep, error) {
+	steps := []seedStep{seedLogins, newShelterSeed(townDirectory), seedHazardMaps}
 	switch seedName {
 	case seedMinimal:
 		return steps, nil
@@ -35,8 +35,8 @@ func listSeedSteps(seedName string) ([]seedStep, error) {
 
 // seedIfEmpty runs every step in one transaction, unless the database already
 // has an account.
-func seedIfEmpty(ctx context.Context, server *httpapi.Server, seedName string) error {
-	steps, err := listSeedSteps(seedName)
+func seedIfEmpty(ctx context.Context, server *httpapi.Server, seedName, townDirectory string) error {
+	steps, err := listSeedSteps(seedName, townDirectory)
 	if err != nil {
 		return err
 	}

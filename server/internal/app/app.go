@@ -11,11 +11,13 @@ import (
 	"machikoe/server/internal/change"
 	"machikoe/server/internal/config"
 	"machikoe/server/internal/filestore"
+	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi"
 	"machikoe/server/internal/jobs"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/push"
 	"machikoe/server/internal/responsecache"
+	"machikoe/server/internal/shelter"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
 )
@@ -81,7 +83,9 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 		TrustedProxies: options.Config.TrustedProxies,
 		Now:            now,
 
-		Staff: &staff.Service{DB: db, JWTSecret: []byte(options.Config.JWTSecret), Now: now},
+		HazardMaps: &hazardmap.Service{DB: db, Files: files, Changes: changes, Now: now},
+		Shelters:   &shelter.Service{Town: townConfig, Changes: changes, Now: now},
+		Staff:      &staff.Service{DB: db, JWTSecret: []byte(options.Config.JWTSecret), Now: now},
 	}
 }
 

@@ -8,10 +8,12 @@ import (
 
 	"machikoe/server/internal/change"
 	"machikoe/server/internal/filestore"
+	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi/api"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/push"
 	"machikoe/server/internal/responsecache"
+	"machikoe/server/internal/shelter"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
 )
@@ -29,5 +31,7 @@ type Server struct {
 	TrustedProxies []netip.Prefix
 	Now            func() time.Time
 
-	Staff *staff.Service
+	HazardMaps *hazardmap.Service
+	Shelters   *shelter.Service
+	Staff      *staff.Service
 }

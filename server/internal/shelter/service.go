@@ -19,6 +19,8 @@ const (
 	actionCreate audit.Action = "shelter.create"
 	actionUpdate audit.Action = "shelter.update"
 	actionDelete audit.Action = "shelter.delete"
+	// ActionImport is the audit action of a SaveAll from a file.
+	ActionImport audit.Action = "shelter.import"
 )
 
 // Service performs the writes. Each is validated, audited and announced in the caller's transaction.

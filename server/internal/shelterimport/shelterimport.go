@@ -13,8 +13,6 @@ import (
 	"machikoe/server/internal/shelter"
 )
 
-const actionImport audit.Action = "shelter.import"
-
 // Preview reports what Apply would do now.
 func Preview(ctx context.Context, querier postgres.Querier, file File) (Report, error) {
 	stored, err := shelter.List(ctx, querier)
@@ -47,5 +45,5 @@ func Apply(ctx context.Context, tx *postgres.Tx, actor audit.Actor, shelters *sh
 		return report, nil
 	}
 	summary := fmt.Sprintf("%d added, %d updated", report.CountRows(ActionAdd), report.CountRows(ActionUpdate))
-	return report, shelters.SaveAll(ctx, tx, entries, audit.Entry{Actor: actor, Action: actionImport, Summary: summary})
+	return report, shelters.SaveAll(ctx, tx, entries, audit.Entry{Actor: actor, Action: shelter.ActionImport, Summary: summary})
 }
