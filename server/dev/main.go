@@ -56,7 +56,13 @@ func run(seedName string, isTemporary bool) error {
 		return err
 	}
 
+	feedScenarios := scenarios{feeds: environment.feeds, server: application.Server}
+	if err := feedScenarios.apply(ctx, scenarioNoWarnings); err != nil {
+		return err
+	}
+
 	devRoutes := chi.NewRouter()
+	devRoutes.Method(http.MethodPost, "/scenario", feedScenarios)
 	application.Handler = newHandler(application.Handler, devRoutes)
 
 	listener, err := net.Listen("tcp", environment.config.ListenAddress)

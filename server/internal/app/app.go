@@ -53,6 +53,9 @@ func New(options Options) (*App, error) {
 		return nil, err
 	}
 	server := newServer(options, townConfig, files)
+	if err := addFeedServices(server, options.Config); err != nil {
+		return nil, err
+	}
 
 	handler, err := server.NewHandler()
 	if err != nil {
@@ -91,6 +94,8 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 
 // Close releases what New opened.
 func (a *App) Close() {
+	a.Server.Weather.Close()
+	a.Server.Outages.Close()
 	if err := a.Server.Files.Close(); err != nil {
 		slog.Warn("cannot close the storage directory", "error", err)
 	}

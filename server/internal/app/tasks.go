@@ -5,6 +5,7 @@ import (
 	"errors"
 	"time"
 
+	"machikoe/server/internal/feed"
 	"machikoe/server/internal/httpapi"
 	"machikoe/server/internal/idempotency"
 	"machikoe/server/internal/jobs"
@@ -13,6 +14,8 @@ import (
 
 func listPeriodicTasks(server *httpapi.Server) []jobs.PeriodicTask {
 	return []jobs.PeriodicTask{
+		{Name: "refresh-weather", Interval: feed.CheckInterval, Run: server.Weather.RefreshIfDue},
+		{Name: "refresh-outages", Interval: feed.CheckInterval, Run: server.Outages.RefreshIfDue},
 		{Name: "delete-expired", Interval: time.Hour, RetryCount: 3, Run: func(ctx context.Context) error {
 			return deleteExpired(ctx, server)
 		}},

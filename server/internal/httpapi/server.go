@@ -10,12 +10,14 @@ import (
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi/api"
+	"machikoe/server/internal/outage"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/push"
 	"machikoe/server/internal/responsecache"
 	"machikoe/server/internal/shelter"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
+	"machikoe/server/internal/weather"
 )
 
 // Server holds the dependencies of the handlers. Package app fills it.
@@ -32,6 +34,8 @@ type Server struct {
 	Now            func() time.Time
 
 	HazardMaps *hazardmap.Service
+	Outages    *outage.Service
 	Shelters   *shelter.Service
 	Staff      *staff.Service
+	Weather    *weather.Service
 }
