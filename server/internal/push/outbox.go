@@ -18,8 +18,8 @@ const (
 	RetryInterval = 10 * time.Second
 	// maxPendingAge keeps a restart or a restored backup from sending old alerts.
 	maxPendingAge = time.Hour
-	// maxBodyLength is in code points. No notification centre displays more.
-	maxBodyLength = 1000
+	// MaxBodyLength is in code points. No notification centre displays more.
+	MaxBodyLength = 1000
 )
 
 // Sender delivers a notification to devices. It may be called more than once for one notification.
@@ -83,11 +83,13 @@ func (o *Outbox) Revoke(ctx context.Context, tx *postgres.Tx, broadcastIDs ...uu
 	return nil
 }
 
-// Unpin lets the broadcasts' notifications leave the list 24 hours after their creation.
-func (o *Outbox) Unpin(ctx context.Context, tx *postgres.Tx, broadcastIDs ...uuid.UUID) error {
-	_, err := tx.Exec(ctx, `UPDATE push_notifications SET is_pinned = false WHERE broadcast_id = ANY($1)`, broadcastIDs)
+// Restore lists and pins the revoked notifications of orders that are active again.
+func (o *Outbox) Restore(ctx context.Context, tx *postgres.Tx, broadcastIDs ...uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE push_notifications SET revoked_at = NULL, is_pinned = true
+		WHERE broadcast_id = ANY($1)`, broadcastIDs)
 	if err != nil {
-		return fmt.Errorf("unpin push notifications: %w", err)
+		return fmt.Errorf("restore push notifications: %w", err)
 	}
 	return nil
 }
@@ -128,8 +130,8 @@ func (o *Outbox) sendNotification(ctx context.Context, notification Notification
 func truncateBodies(texts map[language.Code]Text) map[language.Code]Text {
 	truncated := make(map[language.Code]Text, len(texts))
 	for code, text := range texts {
-		if body := []rune(text.Body); len(body) > maxBodyLength {
-			text.Body = string(body[:maxBodyLength-1]) + "…"
+		if body := []rune(text.Body); len(body) > MaxBodyLength {
+			text.Body = string(body[:MaxBodyLength-1]) + "…"
 		}
 		truncated[code] = text
 	}

@@ -189,14 +189,15 @@ func TestRevoke_RemovesPinnedNotificationFromList(t *testing.T) {
 	assert.Empty(t, f.list())
 }
 
-func TestUnpin_LetsOldNotificationLeaveList(t *testing.T) {
+func TestRestore_ListsRevokedNotificationOfAnyAge(t *testing.T) {
 	f := newFixture(t)
 	broadcastID := f.enqueuePinned()
+	f.commit(func(tx *postgres.Tx) error { return f.outbox.Revoke(t.Context(), tx, broadcastID) })
 	f.now = f.now.Add(25 * time.Hour)
 
-	f.commit(func(tx *postgres.Tx) error { return f.outbox.Unpin(t.Context(), tx, broadcastID) })
+	f.commit(func(tx *postgres.Tx) error { return f.outbox.Restore(t.Context(), tx, broadcastID) })
 
-	assert.Empty(t, f.list())
+	assert.Equal(t, []uuid.UUID{broadcastID}, getBroadcastIDs(f.list()))
 }
 
 func TestUpdateTexts_CorrectsListWithoutSending(t *testing.T) {

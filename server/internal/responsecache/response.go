@@ -63,6 +63,10 @@ func (response Response) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 		header.Set(StaleSinceHeader, response.staleSince.UTC().Format(time.RFC3339))
 	}
 	if strings.Contains(r.Header.Get("If-None-Match"), strings.TrimPrefix(response.etag, "W/")) {
+		if response.staleSince.IsZero() {
+			// An HTTP cache keeps the stored value of a header that a 304 omits.
+			header.Set(StaleSinceHeader, "")
+		}
 		w.WriteHeader(http.StatusNotModified)
 		return
 	}

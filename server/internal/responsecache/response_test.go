@@ -64,3 +64,12 @@ func TestResponse_RequiresRevalidation(t *testing.T) {
 
 	assert.Equal(t, "no-cache", recorder.Header().Get("Cache-Control"))
 }
+
+func TestResponse_ClearsStaleSinceOnCurrentNotModified(t *testing.T) {
+	cache := responsecache.New(time.Now)
+	etag := serve(t, cache, sheltersKey, loadValue("content")).Header().Get("ETag")
+
+	recorder := serve(t, cache, sheltersKey, loadValue("content"), "If-None-Match", etag)
+
+	assert.Equal(t, []string{""}, recorder.Header().Values(responsecache.StaleSinceHeader))
+}
