@@ -33,6 +33,9 @@ export function createBrowserPush(): PushService {
     getPermissionStatus: async () => getPermissionStatus('notification'),
     onReceive: received.subscribe,
     onOpen: opened.subscribe,
+    // The preview has no system settings that would list channels.
+    configureChannels: async () => {},
+    getDisplayedNotifications: async () => useBanners.getState().notifications,
     async showNotification(notification) {
       if (getPermissionStatus('notification') !== 'granted') {
         return;

@@ -29,6 +29,8 @@ export function createFakePush(): FakePush {
       }
       return push.permissionStatus;
     },
+    configureChannels: jest.fn(async () => {}),
+    getDisplayedNotifications: async () => push.notifications,
     async showNotification(notification) {
       push.notifications.push(notification);
       received.emit(notification);
