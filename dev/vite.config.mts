@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
@@ -16,6 +18,10 @@ const extensions = [
 // React Native libraries publish JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+const pagePaths = ['index.html', 'app.html'].map(fileName =>
+  fileURLToPath(new URL(fileName, import.meta.url)),
+);
+
 export default defineConfig(({ mode }) => ({
   publicDir: '../build/assets',
   plugins: [react()],
@@ -31,6 +37,6 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 5000,
     reportCompressedSize: false,
-    rolldownOptions: { moduleTypes, input: ['dev/index.html', 'dev/app.html'] },
+    rolldownOptions: { moduleTypes, input: pagePaths },
   },
 }));
