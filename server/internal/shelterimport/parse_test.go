@@ -115,7 +115,7 @@ func TestParse_RequiresYesInEveryColumnOfAHazard(t *testing.T) {
 }
 
 func TestParse_ReadsCapacity(t *testing.T) {
-	for value, expected := range map[string]int{"0": 0, "480": 480, "480.0": 480, "１，２００名": 1200, "約300 人": 300, "10,000人": 10000} {
+	for value, expected := range map[string]int{"0": 0, "480": 480, "480.0": 480, "１，２００名": 1200, "約300 人": 300, "1 200": 1200, "10,000人": 10000} {
 		assert.Equal(t, &expected, planCell(t, "収容人数（人）", value).Details.Capacity, value)
 	}
 }
@@ -137,7 +137,7 @@ func TestParse_MakesABadCapacityUnknownWithANote(t *testing.T) {
 }
 
 func TestParse_ReadsCoordinateSpellings(t *testing.T) {
-	for _, value := range []string{"36.05", "３６．０５", " 36.050000 ", "36,05", "36.05°"} {
+	for _, value := range []string{"36.05", "３６．０５", " 36.050000 ", "36,05", "36.05°", "3.605E+01"} {
 		report := planImport(t, "名称\t緯度\t経度\n若葉小学校\t"+value+"\t138.82\n")
 
 		assert.Equal(t, 36.05, report.Rows[0].Details.Lat, value)

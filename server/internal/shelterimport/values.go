@@ -26,8 +26,8 @@ var (
 )
 
 var (
-	coordinatePattern = regexp.MustCompile(`^\+?(\d{1,3})(?:[.,](\d+))?[°度]?$`)
-	capacityPattern   = regexp.MustCompile(`^約? ?(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.00?)? ?[人名]?$`)
+	coordinatePattern = regexp.MustCompile(`^(\+?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)[°度]?$`)
+	capacityPattern   = regexp.MustCompile(`^約? ?(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.00?)? ?[人名]?$`)
 )
 
 // cleanText puts text on one line and removes invisible characters.
@@ -73,13 +73,13 @@ func isRestrictedAdmission(text string) bool {
 	return !isEmptyValue(text) && !slices.Contains(unrestrictedSpellings, foldText(text))
 }
 
-// parseCoordinate reads decimal degrees, with a decimal point or comma.
+// parseCoordinate reads decimal degrees, with a decimal point or comma, or with an exponent.
 func parseCoordinate(text string) (degrees float64, isReadable bool) {
 	match := coordinatePattern.FindStringSubmatch(foldText(text))
 	if match == nil {
 		return 0, false
 	}
-	degrees, err := strconv.ParseFloat(match[1]+"."+match[2], 64)
+	degrees, err := strconv.ParseFloat(strings.Replace(match[1], ",", ".", 1), 64)
 	return degrees, err == nil
 }
 
@@ -90,7 +90,7 @@ func parseCapacity(text string) (*int, ProblemCode) {
 	if match == nil {
 		return nil, ProblemUnreadableCapacity
 	}
-	capacity, err := strconv.Atoi(strings.ReplaceAll(match[1], ",", ""))
+	capacity, err := strconv.Atoi(strings.ReplaceAll(foldText(match[1]), ",", ""))
 	if err != nil || capacity > shelter.MaxCapacity {
 		return nil, ProblemOversizedCapacity
 	}
