@@ -27,7 +27,7 @@ func listSeedSteps(seedName, townDirectory string) ([]seedStep, error) {
 	case seedMinimal:
 		return steps, nil
 	case seedSample:
-		return steps, nil
+		return append(steps, seedBroadcasts), nil
 	default:
 		return nil, fmt.Errorf("-seed must be %s or %s, got %q", seedSample, seedMinimal, seedName)
 	}

@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"time"
 
+	"machikoe/server/internal/analytics"
+	"machikoe/server/internal/broadcast"
 	"machikoe/server/internal/change"
 	"machikoe/server/internal/config"
 	"machikoe/server/internal/filestore"
@@ -75,6 +77,7 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 	changes.OnLocalChange(func(...change.Resource) { cache.Invalidate() })
 
 	outbox := push.NewOutbox(db, options.PushSender, now)
+	broadcasts := &broadcast.Service{DB: db, Changes: changes, Outbox: outbox, Files: files, Now: now}
 
 	return &httpapi.Server{
 		DB:             db,
@@ -86,6 +89,8 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 		TrustedProxies: options.Config.TrustedProxies,
 		Now:            now,
 
+		Analytics:  analytics.NewService(db, now),
+		Broadcasts: broadcasts,
 		HazardMaps: &hazardmap.Service{DB: db, Files: files, Changes: changes, Now: now},
 		Shelters:   &shelter.Service{Town: townConfig, Changes: changes, Now: now},
 		Staff:      &staff.Service{DB: db, JWTSecret: []byte(options.Config.JWTSecret), Now: now},

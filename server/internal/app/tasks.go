@@ -26,6 +26,7 @@ func listPeriodicTasks(server *httpapi.Server) []jobs.PeriodicTask {
 func deleteExpired(ctx context.Context, server *httpapi.Server) error {
 	now := server.Now()
 	return errors.Join(
+		server.Analytics.DeleteExpired(ctx),
 		server.Staff.DeleteExpiredSessions(ctx),
 		throttle.DeleteExpired(ctx, server.DB, now),
 		idempotency.DeleteExpired(ctx, server.DB, now),

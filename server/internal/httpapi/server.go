@@ -6,6 +6,8 @@ import (
 	"net/netip"
 	"time"
 
+	"machikoe/server/internal/analytics"
+	"machikoe/server/internal/broadcast"
 	"machikoe/server/internal/change"
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/hazardmap"
@@ -33,6 +35,8 @@ type Server struct {
 	TrustedProxies []netip.Prefix
 	Now            func() time.Time
 
+	Analytics  *analytics.Service
+	Broadcasts *broadcast.Service
 	HazardMaps *hazardmap.Service
 	Outages    *outage.Service
 	Shelters   *shelter.Service
