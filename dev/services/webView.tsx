@@ -1,51 +1,49 @@
-import {
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-} from 'react';
-import { View } from 'react-native';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 import type { WebViewProps, WebViewService } from '../../src/services';
 
-function WebView({ ref, page, label, onMessage, style }: WebViewProps) {
+const FRAME_STYLE = {
+  border: 0,
+  height: '100%',
+  position: 'absolute',
+  width: '100%',
+} as const;
+
+function WebView({ ref, page, label, onLoad, onMessage }: WebViewProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const handleMessage = useEffectEvent(onMessage);
+  const onMessageRef = useRef(onMessage);
+
+  useEffect(() => {
+    onMessageRef.current = onMessage;
+  });
 
   useImperativeHandle(ref, () => ({
     postMessage: message =>
       frameRef.current?.contentWindow?.postMessage(message, location.origin),
   }));
 
-  // A frame keeps its initial window object across its first same-origin
-  // navigation, so the bridge exists before the page's scripts run.
-  useLayoutEffect(() => {
+  // A page posts only in response to a command, so the bridge can follow its scripts.
+  function handleLoad() {
     Object.assign(frameRef.current?.contentWindow ?? {}, {
       ReactNativeWebView: {
-        postMessage: (message: string) => handleMessage(message),
+        postMessage: (message: string) => onMessageRef.current(message),
       },
     });
-  }, [page]);
+    onLoad();
+  }
 
   return (
-    <View style={[{ flex: 1 }, style]}>
-      <iframe
-        key={page}
-        ref={frameRef}
-        src={`/webview/${page}.html`}
-        title={label}
-        style={{
-          border: 0,
-          height: '100%',
-          position: 'absolute',
-          width: '100%',
-        }}
-      />
-    </View>
+    <iframe
+      ref={frameRef}
+      src={`/webview/${page}.html`}
+      title={label}
+      onLoad={handleLoad}
+      style={FRAME_STYLE}
+    />
   );
 }
 
-/** Shows the pages of `build/assets/webview` in a frame. */
+/** Shows the built pages, which the preview serves under `/webview/`, in a frame. */
 export function createBrowserWebView(): WebViewService {
   return { WebView };
 }

@@ -3,6 +3,8 @@ import type { PermissionStatus } from './permissionStatus';
 export interface Coordinates {
   latitude: number;
   longitude: number;
+  /** Radius of the uncertainty, in metres. */
+  accuracy?: number;
 }
 
 export interface LocationService {

@@ -1,5 +1,4 @@
 import type { ComponentType, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 /** The name of a page that `webview/` builds into the app's assets. */
 export type WebViewPage = 'map' | 'viewer';
@@ -14,11 +13,14 @@ export interface WebViewProps {
   page: WebViewPage;
   /** The accessible name of the embedded page. */
   label: string;
+  /** The page can receive messages. Called again, without its state, after a restart. */
+  onLoad: () => void;
   onMessage: (message: string) => void;
-  style?: StyleProp<ViewStyle>;
+  /** The page did not load, or its process keeps terminating. */
+  onError: () => void;
 }
 
 export interface WebViewService {
-  /** Displays a bundled page and exchanges string messages with it. */
+  /** Fills its parent with a bundled page, and exchanges string messages with it. */
   WebView: ComponentType<WebViewProps>;
 }

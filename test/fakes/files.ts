@@ -1,29 +1,33 @@
 import type { FileService } from '../../src/services';
 
-export interface FakeFiles extends FileService {
-  /** Base64 content by file name. */
+export interface FakeFiles extends jest.Mocked<FileService> {
+  /** Content by file name. A download stores `content of <url>`. */
   contents: Map<string, string>;
 }
 
 export function createFakeFiles(): FakeFiles {
   const contents = new Map<string, string>();
-  return {
-    contents,
-    async downloadFile({ url, fileName, onProgress }) {
+  const files = jest.mocked<FileService>({
+    downloadFile: jest.fn(async ({ url, fileName }) => {
       contents.set(fileName, `content of ${url}`);
-      onProgress?.(1);
-    },
-    hasFile: async fileName => contents.has(fileName),
-    async readFileAsBase64(fileName) {
+    }),
+    listFiles: jest.fn(async () =>
+      [...contents].map(([fileName, content]) => ({
+        fileName,
+        byteCount: content.length,
+      })),
+    ),
+    readFileInChunks: jest.fn(async (fileName, onChunk) => {
       const content = contents.get(fileName);
       if (content === undefined) {
         throw new Error(`File ${fileName} does not exist`);
       }
-      return content;
-    },
-    async deleteFile(fileName) {
+      onChunk(content);
+    }),
+    deleteFile: jest.fn(async fileName => {
       contents.delete(fileName);
-    },
+    }),
     openInAnotherApp: jest.fn(async () => {}),
-  };
+  });
+  return { ...files, contents };
 }

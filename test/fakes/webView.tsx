@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -18,12 +18,14 @@ export function createFakeWebView(): FakeWebView {
   const postedMessages: string[] = [];
   const pageMessages = createEmitter<string>();
 
-  function WebView({ ref, label, onMessage, style }: WebViewProps) {
+  function WebView({ ref, label, onLoad, onMessage }: WebViewProps) {
     useImperativeHandle(ref, () => ({
       postMessage: message => postedMessages.push(message),
     }));
     useEffect(() => pageMessages.subscribe(onMessage), [onMessage]);
-    return <View aria-label={label} style={style} />;
+    const reportLoad = useEffectEvent(onLoad);
+    useEffect(() => reportLoad(), []);
+    return <View aria-label={label} />;
   }
 
   return { WebView, postedMessages, emitMessage: pageMessages.emit };
