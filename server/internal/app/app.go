@@ -12,6 +12,7 @@ import (
 	"machikoe/server/internal/broadcast"
 	"machikoe/server/internal/change"
 	"machikoe/server/internal/config"
+	"machikoe/server/internal/evacuation"
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi"
@@ -22,6 +23,7 @@ import (
 	"machikoe/server/internal/shelter"
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
+	"machikoe/server/internal/wording"
 )
 
 // Options is what an entry point injects.
@@ -50,11 +52,15 @@ func New(options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	catalog, err := wording.Load(options.Config.TownDirectory, townConfig)
+	if err != nil {
+		return nil, err
+	}
 	files, err := filestore.Open(options.Config.StorageDirectory)
 	if err != nil {
 		return nil, err
 	}
-	server := newServer(options, townConfig, files)
+	server := newServer(options, townConfig, catalog, files)
 	if err := addFeedServices(server, options.Config); err != nil {
 		return nil, err
 	}
@@ -70,7 +76,7 @@ func New(options Options) (*App, error) {
 	return &App{Server: server, Handler: handler, workers: []func(context.Context) error{runner.Run}}, nil
 }
 
-func newServer(options Options, townConfig town.Config, files *filestore.Store) *httpapi.Server {
+func newServer(options Options, townConfig town.Config, catalog *wording.Catalog, files *filestore.Store) *httpapi.Server {
 	db, now := options.DB, options.Now
 	cache := responsecache.New(now)
 	changes := &change.Bus{}
@@ -78,6 +84,11 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 
 	outbox := push.NewOutbox(db, options.PushSender, now)
 	broadcasts := &broadcast.Service{DB: db, Changes: changes, Outbox: outbox, Files: files, Now: now}
+	shelters := &shelter.Service{Town: townConfig, Changes: changes, Now: now}
+	orders := &evacuation.Service{
+		Town: townConfig, Wording: catalog, Broadcasts: broadcasts, Shelters: shelters,
+		Outbox: outbox, Changes: changes, Now: now,
+	}
 
 	return &httpapi.Server{
 		DB:             db,
@@ -92,8 +103,10 @@ func newServer(options Options, townConfig town.Config, files *filestore.Store) 
 		Analytics:  analytics.NewService(db, now),
 		Broadcasts: broadcasts,
 		HazardMaps: &hazardmap.Service{DB: db, Files: files, Changes: changes, Now: now},
-		Shelters:   &shelter.Service{Town: townConfig, Changes: changes, Now: now},
+		Orders:     orders,
+		Shelters:   shelters,
 		Staff:      &staff.Service{DB: db, JWTSecret: []byte(options.Config.JWTSecret), Now: now},
+		Wording:    catalog,
 	}
 }
 

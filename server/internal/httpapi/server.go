@@ -9,6 +9,7 @@ import (
 	"machikoe/server/internal/analytics"
 	"machikoe/server/internal/broadcast"
 	"machikoe/server/internal/change"
+	"machikoe/server/internal/evacuation"
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi/api"
@@ -20,6 +21,7 @@ import (
 	"machikoe/server/internal/staff"
 	"machikoe/server/internal/town"
 	"machikoe/server/internal/weather"
+	"machikoe/server/internal/wording"
 )
 
 // Server holds the dependencies of the handlers. Package app fills it.
@@ -38,8 +40,10 @@ type Server struct {
 	Analytics  *analytics.Service
 	Broadcasts *broadcast.Service
 	HazardMaps *hazardmap.Service
+	Orders     *evacuation.Service
 	Outages    *outage.Service
 	Shelters   *shelter.Service
 	Staff      *staff.Service
 	Weather    *weather.Service
+	Wording    *wording.Catalog
 }
