@@ -1,11 +1,9 @@
 /** Starts the development server, Metro and the browser preview. Ctrl-C stops all three. */
-import { existsSync } from 'node:fs';
-
 import concurrently from 'concurrently';
 
-if (existsSync('.env')) {
-  process.loadEnvFile('.env');
-}
+import { loadEnvironmentFile } from './environmentFile';
+
+loadEnvironmentFile();
 
 const serverPort = process.env.LISTEN_ADDRESS?.split(':').at(-1) ?? '8080';
 const previewPort = process.env.PREVIEW_PORT ?? '5173';
