@@ -32,6 +32,24 @@ const DEVELOPMENT_CODE = {
   message: 'src/ must not import development or test code.',
 };
 
+// Node and Chromium provide these, so no test would notice their use.
+const MISSING_IN_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
+  { object: 'AbortSignal', property: 'any' },
+  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'formatRange' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+].map(api => ({ ...api, message: 'Hermes or React Native lacks it.' }));
+
 /** Forbids `files` to import the directories of src/ that are named in `higherLayers`. */
 function restrictImports(files, higherLayers) {
   const patterns = [NATIVE_LIBRARIES, DEVELOPMENT_CODE];
@@ -104,6 +122,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-console': ['error', { allow: ['error', 'warn'] }],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-globals': [
         'error',
         { name: 'structuredClone', message: 'Hermes does not provide it.' },
