@@ -13,21 +13,17 @@ import {
 import { queryKeys } from './queryKeys';
 import { type SavedHazardMap, useSavedHazardMaps } from './savedHazardMaps';
 
-/** `unknown` means that the list has never loaded and no file is saved. */
-export type HazardMapState =
-  'saved' | 'outdated' | 'notSaved' | 'unpublished' | 'unknown';
+export type HazardMapState = 'saved' | 'outdated' | 'notSaved' | 'unpublished';
 
 export interface HazardMapEntry {
   kind: HazardMapKind;
   state: HazardMapState;
+  /** Also absent while the list has never loaded. */
   published?: HazardMap;
   saved?: SavedHazardMap;
 }
 
-export interface HazardMapEntriesResult extends Omit<
-  PublicQueryResult<unknown>,
-  'data'
-> {
+export interface HazardMapEntriesResult extends PublicQueryResult<HazardMapList> {
   /** One entry per kind; undefined until the saved files have been listed. */
   entries: HazardMapEntry[] | undefined;
 }
@@ -39,13 +35,13 @@ export const hazardMapsQuery = createPublicQuery(
 
 /** Joins the maps that the town publishes with the files on this device. */
 export function useHazardMapEntries(): HazardMapEntriesResult {
-  const { data, ...query } = usePublicQuery(hazardMapsQuery);
+  const query = usePublicQuery(hazardMapsQuery);
   const savedMaps = useSavedHazardMaps();
   return {
     ...query,
     entries:
       savedMaps &&
-      hazardMapKinds.map(kind => createEntry(kind, data, savedMaps)),
+      hazardMapKinds.map(kind => createEntry(kind, query.data, savedMaps)),
   };
 }
 
@@ -61,7 +57,7 @@ function createEntry(
     savedVersions[0];
 
   if (!list) {
-    return { kind, saved, state: saved ? 'saved' : 'unknown' };
+    return { kind, saved, state: saved ? 'saved' : 'notSaved' };
   }
   if (!published) {
     // The town has withdrawn the map, so a saved copy is no longer offered.

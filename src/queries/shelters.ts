@@ -22,6 +22,8 @@ export interface SheltersResult extends Omit<
   'data'
 > {
   shelters: ListedShelter[];
+  /** `asOf`, but only while the data is stale. */
+  staleAsOf: number | undefined;
 }
 
 export const sheltersQuery = createPublicQuery(
@@ -39,7 +41,7 @@ export function useShelters(): SheltersResult {
       bundledShelters.map(listBundledShelter),
     [data, isCurrent],
   );
-  return { ...query, shelters };
+  return { ...query, shelters, staleAsOf: isCurrent ? undefined : query.asOf };
 }
 
 function listServerShelter(

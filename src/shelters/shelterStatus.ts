@@ -8,6 +8,8 @@ export interface ListedShelter extends ShelterDetails {
   status: ShelterStatus;
   /** What the server last said. Show it only together with the data's age. */
   lastKnownStatus: ShelterStatus;
+  /** Staff may leave it unset for an open shelter. */
+  occupancy?: Shelter['occupancy'];
   statusUpdatedAt: string | null;
 }
 

@@ -1,3 +1,8 @@
+import { ShelterDetailScreen } from '../../screens/shelters/ShelterDetailScreen';
+import { SheltersScreen } from '../../screens/shelters/SheltersScreen';
 import type { ScreenMap } from '../routes';
 
-export const shelterScreens: ScreenMap = {};
+export const shelterScreens: ScreenMap = {
+  Shelters: SheltersScreen,
+  ShelterDetail: ShelterDetailScreen,
+};
