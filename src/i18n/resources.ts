@@ -1,3 +1,5 @@
+import 'i18next';
+
 import * as en from './locales/en';
 import * as es from './locales/es';
 import * as fr from './locales/fr';

@@ -7,11 +7,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { recordScreenView } from '../analytics/screenViews';
 import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
 import { useTheme } from '../theme';
-import { navigationRef, openPendingBroadcast } from './navigationRef';
+import { navigationRef } from './navigationRef';
 import type { RootStackParamList, RouteName } from './routes';
 import { screens } from './screens';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -26,6 +28,7 @@ export function RootNavigator({
   const { colors, isDark } = useTheme();
   const isReducedMotion = useIsReducedMotion();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useNotificationTaps();
 
   return (
     <NavigationContainer
@@ -35,10 +38,12 @@ export function RootNavigator({
         ...baseTheme,
         colors: { ...baseTheme.colors, background: colors.background },
       }}
-      onReady={openPendingBroadcast}
     >
       <Stack.Navigator
         initialRouteName="Home"
+        screenListeners={({ route }) => ({
+          focus: () => void recordScreenView(route.name),
+        })}
         screenOptions={{
           headerShown: false,
           animation: isReducedMotion ? 'none' : 'default',

@@ -29,7 +29,18 @@ export interface RouteParams {
   EmergencyGuide: undefined;
   GuideTopic: { topic: 'messageBoard' | 'earthquake' | 'flood' | 'landslide' };
   PhraseCards: undefined;
-  PhraseCard: { phraseId: string };
+  PhraseCard: {
+    phraseId:
+      | 'shelter'
+      | 'doctor'
+      | 'ambulance'
+      | 'trapped'
+      | 'language'
+      | 'water'
+      | 'medicine'
+      | 'allergy'
+      | 'family';
+  };
 }
 
 export type RouteName = keyof RouteParams;

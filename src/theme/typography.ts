@@ -5,6 +5,7 @@ import type { Language } from '../i18n/languages';
 export type FontWeight = 'regular' | 'medium' | 'semibold' | 'bold';
 
 export const typography = {
+  poster: { fontSize: 44, lineHeight: 60, weight: 'bold' },
   display: { fontSize: 32, lineHeight: 40, weight: 'bold' },
   title: { fontSize: 24, lineHeight: 32, weight: 'bold' },
   heading: { fontSize: 18, lineHeight: 25, weight: 'semibold' },

@@ -67,6 +67,18 @@ export function formatTimestamp(
     : `${formatDate(instant, language, now, { month: 'short' })} ${time}`;
 }
 
+/** Formats "Oct 9, 2026 7:45", for text that leaves the app. */
+export function formatAbsoluteDateTime(
+  instant: Instant,
+  language: Language,
+): string {
+  const date = formatDate(instant, language, Date.now(), {
+    year: 'numeric',
+    month: 'short',
+  });
+  return `${date} ${formatTime(instant, language)}`;
+}
+
 /** Formats "just now", "4 min ago", "3 h ago" or "2 days ago". */
 export function formatRelativeTime(
   instant: Instant,

@@ -28,6 +28,7 @@ export * from './PressableRow';
 export * from './ProgressBar';
 export * from './QueryStatus';
 export * from './RadioRow';
+export * from './RowContent';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './Section';

@@ -1,5 +1,7 @@
 import { AppearanceScreen } from '../../screens/settings/AppearanceScreen';
 import { LanguageScreen } from '../../screens/settings/LanguageScreen';
+import { LicencesScreen } from '../../screens/settings/LicencesScreen';
+import { PrivacyScreen } from '../../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { ScreenMap } from '../routes';
 
@@ -7,4 +9,6 @@ export const settingsScreens: ScreenMap = {
   Settings: SettingsScreen,
   Language: LanguageScreen,
   Appearance: AppearanceScreen,
+  Privacy: PrivacyScreen,
+  Licences: LicencesScreen,
 };

@@ -3,9 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Screen } from '../../components/common';
 import type { ScreenProps } from '../../navigation/routes';
+import { useRecentBroadcasts } from '../../queries/broadcasts';
+import { queryClient } from '../../queries/queryClient';
+import { queryKeys } from '../../queries/queryKeys';
 import { spacing, useIsLargeText } from '../../theme';
+import { BroadcastsTile } from './BroadcastsTile';
 import { HazardMapsTile } from './HazardMapsTile';
 import { HomeHeader } from './HomeHeader';
+import { LatestBroadcastSection } from './LatestBroadcastSection';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { OutagesTile } from './OutagesTile';
 import { SheltersTile } from './SheltersTile';
@@ -16,12 +21,19 @@ import { WeatherTile } from './WeatherTile';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const { asOf } = useRecentBroadcasts();
 
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen
+      header={<HomeHeader />}
+      asOf={asOf}
+      onRefresh={refreshPublicQueries}
+    >
       <SituationSection />
       <WeatherBanner />
+      <LatestBroadcastSection />
       <NotificationsOffNotice />
+      <BroadcastsTile />
       <View style={[styles.tiles, !isLargeText && styles.grid]}>
         <SheltersTile />
         <HazardMapsTile />
@@ -36,6 +48,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       />
     </Screen>
   );
+}
+
+function refreshPublicQueries() {
+  return queryClient.invalidateQueries({ queryKey: queryKeys.allPublic });
 }
 
 const styles = StyleSheet.create({

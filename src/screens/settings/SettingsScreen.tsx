@@ -1,12 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Screen } from '../../components/common';
+import {
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+} from '../../components/common';
 import { nativeLanguageNames } from '../../i18n/languages';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { townConfig } from '../../town/townConfig';
+import { ClearCacheRow } from './ClearCacheRow';
 import { FavouritesSection } from './FavouritesSection';
 import { MyDistrictRow } from './MyDistrictRow';
 import { NotificationsSection } from './NotificationsSection';
+import { VersionFooter } from './VersionFooter';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
@@ -32,6 +41,31 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </ListGroup>
       <NotificationsSection />
       <FavouritesSection />
+      <Section title={t('settings.about')}>
+        <ListGroup>
+          <ClearCacheRow />
+          <ListRow
+            icon="privacy-tip"
+            title={t('settings.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="description"
+            title={t('settings.licences.title')}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </ListGroup>
+      </Section>
+      {townConfig.isFictional && (
+        <Notice
+          tone="neutral"
+          title={t('settings.sampleTown.title')}
+          message={t('settings.sampleTown.message', {
+            town: townConfig.name[language],
+          })}
+        />
+      )}
+      <VersionFooter />
     </Screen>
   );
 }

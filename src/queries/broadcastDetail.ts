@@ -1,0 +1,63 @@
+import { type Broadcast, fetchBroadcast } from '../api/broadcasts';
+import { toApiError } from '../api/errors';
+import type { Snapshot } from '../api/snapshot';
+import { onDemandBroadcastsKey, useRecentBroadcasts } from './broadcasts';
+import {
+  createPublicQuery,
+  type PublicQueryResult,
+  usePublicQuery,
+} from './publicQuery';
+import {
+  recordWithdrawal,
+  useWithdrawnBroadcastIds,
+} from './withdrawnBroadcasts';
+
+interface BroadcastResult extends PublicQueryResult<Broadcast> {
+  isWithdrawn: boolean;
+  isNotFound: boolean;
+}
+
+/** Returns the newer of a broadcast's own response and its copy in the recent list. */
+export function useBroadcast(broadcastId: string): BroadcastResult {
+  const detail = usePublicQuery(
+    createPublicQuery<Broadcast>(
+      [...onDemandBroadcastsKey, 'detail', broadcastId],
+      previous => fetchBroadcastOrRecordWithdrawal(broadcastId, previous),
+    ),
+  );
+  const recent = useRecentBroadcasts();
+  const isWithdrawn = useWithdrawnBroadcastIds().has(broadcastId);
+
+  const listedBroadcast = recent.data?.find(({ id }) => id === broadcastId);
+  const isListedNewer =
+    listedBroadcast !== undefined &&
+    (!detail.data ||
+      Date.parse(listedBroadcast.updatedAt) >
+        Date.parse(detail.data.updatedAt));
+
+  return {
+    ...detail,
+    ...(isListedNewer && {
+      data: listedBroadcast,
+      asOf: recent.asOf,
+      freshness: recent.freshness,
+      isLoading: false,
+    }),
+    isWithdrawn,
+    isNotFound: detail.error?.status === 404,
+  };
+}
+
+async function fetchBroadcastOrRecordWithdrawal(
+  broadcastId: string,
+  previous?: Snapshot<Broadcast>,
+) {
+  try {
+    return await fetchBroadcast(broadcastId, previous);
+  } catch (error) {
+    if (toApiError(error).code === 'broadcast_withdrawn') {
+      recordWithdrawal(broadcastId);
+    }
+    throw error;
+  }
+}
