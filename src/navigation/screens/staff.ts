@@ -1,3 +1,6 @@
+import type { Schemas } from '../../api/types';
+import { StaffConsoleScreen } from '../../screens/staff/console/StaffConsoleScreen';
+import { StaffSignInScreen } from '../../screens/staff/signIn/StaffSignInScreen';
 import type { ScreenMap } from '../routes';
 
 declare module '../routes' {
@@ -5,8 +8,20 @@ declare module '../routes' {
     StaffSignIn: undefined;
     StaffConsole: undefined;
     StaffBroadcasts: undefined;
-    StaffBroadcastEditor: { broadcastId?: string } | undefined;
+    StaffBroadcast: { broadcastId: string };
+    /** Edits a record, starts from a template's `content`, or resumes a local draft. */
+    StaffBroadcastEditor:
+      | {
+          broadcastId?: string;
+          content?: Schemas['BroadcastContent'];
+          localDraftId?: string;
+        }
+      | undefined;
+    StaffBroadcastReview: { localDraftId: string };
   }
 }
 
-export const staffScreens: ScreenMap = {};
+export const staffScreens: ScreenMap = {
+  StaffSignIn: StaffSignInScreen,
+  StaffConsole: StaffConsoleScreen,
+};

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { toApiError } from '../../api/errors';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { InlineError } from '../common';
+
+interface StaffQueryErrorProps {
+  query: Pick<UseQueryResult, 'error' | 'isFetching'> & {
+    refetch: () => unknown;
+  };
+}
+
+/** Shows a staff query's failure with Retry, and nothing otherwise. */
+export function StaffQueryError({ query }: StaffQueryErrorProps) {
+  if (!query.error) {
+    return null;
+  }
+  return (
+    <InlineError
+      title={getErrorMessage(toApiError(query.error))}
+      isRetrying={query.isFetching}
+      onRetry={query.refetch}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+/** The active evacuation orders, with their actions. */
+export function ActiveOrdersSection() {
+  return null;
+}

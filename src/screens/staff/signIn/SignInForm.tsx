@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { toApiError } from '../../../api/errors';
+import {
+  AppMark,
+  Button,
+  FormTextField,
+  IconButton,
+  Notice,
+  Screen,
+  Text,
+} from '../../../components/common';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { useSignIn } from '../../../queries/staffSession';
+import { useStaffSessionStore } from '../../../stores/staffSessionStore';
+import { spacing } from '../../../theme';
+
+const credentialsSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .min(1, 'required')
+    .regex(/^\S+@\S+$/, 'invalid_email'),
+  password: z.string().min(1, 'required'),
+});
+
+/** The whole sign-in screen. Its parent reacts to the new session. */
+export function SignInForm() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, session } = useStaffSessionStore();
+  const isExpired = status === 'expired';
+  const signIn = useSignIn();
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: isExpired ? session?.email : '', password: '' },
+  });
+  const submit = () => void handleSubmit(values => signIn.mutate(values))();
+
+  return (
+    <Screen title={t('staff.signIn.title')}>
+      <View style={styles.introduction}>
+        <AppMark size={56} />
+        <Text color="textSecondary" align="center">
+          {t('staff.signIn.introduction')}
+        </Text>
+      </View>
+      {isExpired && (
+        <Notice
+          isAlert
+          icon="lock-clock"
+          title={t('common.errors.signedOut')}
+          message={t('staff.signIn.inputKept')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('staff.signIn.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('staff.signIn.password')}
+        secureTextEntry={!isPasswordVisible}
+        autoCapitalize="none"
+        autoComplete="current-password"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        trailing={
+          <IconButton
+            icon={isPasswordVisible ? 'visibility-off' : 'visibility'}
+            label={t(
+              isPasswordVisible
+                ? 'staff.signIn.hidePassword'
+                : 'staff.signIn.showPassword',
+            )}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+      {signIn.error && <SignInError error={signIn.error} />}
+      <Button
+        label={t('staff.signIn.submit')}
+        isBusy={signIn.isPending}
+        onPress={submit}
+        style={styles.submit}
+      />
+      <Button
+        variant="text"
+        label={t('staff.signIn.forgotPassword')}
+        onPress={() => navigation.navigate('StaffPasswordReset')}
+      />
+    </Screen>
+  );
+}
+
+function SignInError({ error }: { error: Error }) {
+  const { t } = useTranslation();
+  const apiError = toApiError(error);
+  const messagesByCode: Partial<Record<string, string>> = {
+    invalid_credentials: t('staff.signIn.invalidCredentials'),
+    too_many_attempts: t('staff.signIn.tooManyAttempts'),
+  };
+
+  return (
+    <Notice
+      isAlert
+      tone="emergency"
+      message={messagesByCode[apiError.code] ?? getErrorMessage(apiError)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+  submit: { marginTop: spacing.sm },
+});
