@@ -73,6 +73,10 @@ func (s *Service) SetOrderStatus(ctx context.Context, tx *postgres.Tx, id uuid.U
 		return err
 	}
 	broadcast.OrderStatus, broadcast.UpdatedAt = status, s.Now()
+	// A retraction can reactivate an order whose broadcast staff had withdrawn.
+	if broadcast.hasActiveOrder() {
+		broadcast.Status = StatusPublished
+	}
 	_, err = s.save(ctx, tx, broadcast)
 	return err
 }

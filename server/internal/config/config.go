@@ -2,12 +2,14 @@
 package config
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"net"
 	"net/netip"
 	"net/url"
 	"slices"
+	"strconv"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -34,6 +36,8 @@ type Config struct {
 
 	// SMTPURL is the mail server; empty disables invitations and reset mail.
 	SMTPURL string `env:"SMTP_URL"`
+	// MaxLiveConnections limits this instance's WebSockets; 0 selects the default.
+	MaxLiveConnections int `env:"-"`
 	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix `env:"-"`
 }
@@ -45,8 +49,12 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, fmt.Errorf("invalid configuration: %w", err)
 	}
-	config.TrustedProxies, err = parseTrustedProxies(environment["TRUSTED_PROXIES"])
-	if err := errors.Join(err, config.validate()); err != nil {
+
+	// These are parsed here because env's own errors name the field, not the variable.
+	var proxiesErr, connectionsErr error
+	config.TrustedProxies, proxiesErr = parseTrustedProxies(environment["TRUSTED_PROXIES"])
+	config.MaxLiveConnections, connectionsErr = parseCount("MAX_LIVE_CONNECTIONS", environment["MAX_LIVE_CONNECTIONS"])
+	if err := errors.Join(proxiesErr, connectionsErr, config.validate()); err != nil {
 		return Config{}, fmt.Errorf("invalid configuration: %w", err)
 	}
 	return config, nil
@@ -88,6 +96,14 @@ func checkAddress(variable, value string) error {
 		return fmt.Errorf("%s must have the form host:port, got %q", variable, value)
 	}
 	return nil
+}
+
+func parseCount(variable, value string) (int, error) {
+	count, err := strconv.Atoi(cmp.Or(value, "0"))
+	if err != nil || count < 0 {
+		return 0, fmt.Errorf("%s must be a non-negative integer, got %q", variable, value)
+	}
+	return count, nil
 }
 
 // parseTrustedProxies reads a comma-separated list of addresses and CIDR ranges.

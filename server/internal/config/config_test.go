@@ -30,15 +30,16 @@ func TestLoad_ListensOnLoopbackByDefault(t *testing.T) {
 
 func TestLoad_NamesInvalidVariable(t *testing.T) {
 	for variable, value := range map[string]string{
-		"DATABASE_URL":      "",
-		"REDIS_URL":         "localhost:6379",
-		"STORAGE_DIRECTORY": "",
-		"JWT_SECRET":        strings.Repeat("s", 31),
-		"LISTEN_ADDRESS":    "8080",
-		"METRICS_ADDRESS":   "9090",
-		"JMA_BASE_URL":      "ftp://localhost",
-		"SMTP_URL":          "localhost",
-		"TRUSTED_PROXIES":   "10.0.0.0/8,proxy",
+		"DATABASE_URL":         "",
+		"REDIS_URL":            "localhost:6379",
+		"STORAGE_DIRECTORY":    "",
+		"JWT_SECRET":           strings.Repeat("s", 31),
+		"LISTEN_ADDRESS":       "8080",
+		"METRICS_ADDRESS":      "9090",
+		"JMA_BASE_URL":         "ftp://localhost",
+		"MAX_LIVE_CONNECTIONS": "-1",
+		"SMTP_URL":             "localhost",
+		"TRUSTED_PROXIES":      "10.0.0.0/8,proxy",
 	} {
 		t.Run(variable, func(t *testing.T) {
 			environment := newEnvironment()

@@ -5,15 +5,14 @@ import { ListGroup, ListRow, Section } from '../../../components/common';
 import { useShelters } from '../../../queries/shelters';
 import { useStaffUser } from '../../../queries/staffSession';
 import { useSystemStatus } from '../../../queries/systemStatus';
-import { isOpenStatus } from '../../../shelters/shelterStatus';
 
 export function RecordsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useStaffUser()?.role === 'admin';
   const draftCount = useSystemStatus().data?.draftCount ?? 0;
-  const openShelterCount = useShelters().shelters.filter(({ status }) =>
-    isOpenStatus(status),
+  const openShelterCount = useShelters().shelters.filter(
+    ({ status }) => status !== 'closed' && status !== 'unknown',
   ).length;
 
   return (

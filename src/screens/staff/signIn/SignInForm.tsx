@@ -40,7 +40,10 @@ export function SignInForm() {
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: isExpired ? session?.email : '', password: '' },
+    defaultValues: {
+      email: isExpired && session ? session.email : '',
+      password: '',
+    },
   });
   const submit = () => void handleSubmit(values => signIn.mutate(values))();
 
