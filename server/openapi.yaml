@@ -885,6 +885,10 @@ components:
             version:
               type: integer
               description: The version that was read. Another one is a 409 with the code `version_conflict`.
+            confirmedLanguages:
+              type: array
+              description: The translations to keep although they are unchanged and the Japanese text is not.
+              items: { $ref: '#/components/schemas/Language' }
 
     BroadcastTemplate:
       type: object

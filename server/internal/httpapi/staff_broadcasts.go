@@ -78,7 +78,8 @@ func (s *Server) UpdateBroadcast(w http.ResponseWriter, r *http.Request, id api.
 				Status:       broadcast.Status(body.Status),
 				SendPush:     body.SendPush,
 			},
-			Version: body.Version,
+			Version:            body.Version,
+			ConfirmedLanguages: convertStrings[language.Code](fromOptional(body.ConfirmedLanguages)),
 		})
 	})
 }
