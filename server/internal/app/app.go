@@ -42,6 +42,7 @@ type App struct {
 	// Handler is what Serve serves. An entry point may wrap it beforehand.
 	Handler http.Handler
 
+	delivery liveDelivery
 	// workers run in the background until their context ends.
 	workers []func(context.Context) error
 }
@@ -64,6 +65,7 @@ func New(options Options) (*App, error) {
 	if err := addFeedServices(server, options.Config); err != nil {
 		return nil, err
 	}
+	delivery := addLiveDelivery(server, options.Config)
 
 	handler, err := server.NewHandler()
 	if err != nil {
@@ -73,7 +75,8 @@ func New(options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Server: server, Handler: handler, workers: []func(context.Context) error{runner.Run}}, nil
+	workers := []func(context.Context) error{delivery.run, runner.Run}
+	return &App{Server: server, Handler: handler, delivery: delivery, workers: workers}, nil
 }
 
 func newServer(options Options, townConfig town.Config, catalog *wording.Catalog, files *filestore.Store) *httpapi.Server {

@@ -28,6 +28,9 @@ const (
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	defer stopWorkers()
+	if err := a.delivery.relay.Listen(workerCtx); err != nil {
+		return err
+	}
 
 	group, groupCtx := errgroup.WithContext(ctx)
 	for _, runWorker := range a.workers {

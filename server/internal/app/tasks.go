@@ -9,11 +9,13 @@ import (
 	"machikoe/server/internal/httpapi"
 	"machikoe/server/internal/idempotency"
 	"machikoe/server/internal/jobs"
+	"machikoe/server/internal/push"
 	"machikoe/server/internal/throttle"
 )
 
 func listPeriodicTasks(server *httpapi.Server) []jobs.PeriodicTask {
 	return []jobs.PeriodicTask{
+		{Name: "send-pending-push", Interval: push.RetryInterval, Run: server.Outbox.SendPending},
 		{Name: "refresh-weather", Interval: feed.CheckInterval, Run: server.Weather.RefreshIfDue},
 		{Name: "refresh-outages", Interval: feed.CheckInterval, Run: server.Outages.RefreshIfDue},
 		{Name: "delete-expired", Interval: time.Hour, RetryCount: 3, Run: func(ctx context.Context) error {

@@ -13,6 +13,7 @@ import (
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi/api"
+	"machikoe/server/internal/live"
 	"machikoe/server/internal/outage"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/push"
@@ -32,7 +33,9 @@ type Server struct {
 	Cache          *responsecache.Cache
 	Changes        *change.Bus
 	Files          *filestore.Store
+	Hub            *live.Hub
 	Outbox         *push.Outbox
+	Presence       live.Presence
 	Town           town.Config
 	TrustedProxies []netip.Prefix
 	Now            func() time.Time

@@ -26,53 +26,50 @@ type listener struct {
 	onNotification func(notification *pgconn.Notification)
 	// onReconnect runs once LISTEN is active again. Messages of the interruption are lost.
 	onReconnect func()
+
+	conn *pgx.Conn
 }
 
-func (l listener) connect(ctx context.Context) (*pgx.Conn, error) {
-	conn, err := pgx.ConnectConfig(ctx, l.db.Config().ConnConfig)
+func (l *listener) connect(ctx context.Context) error {
+	config := l.db.Config().ConnConfig // A copy.
+	config.RuntimeParams["application_name"] = "machikoe-listener"
+	conn, err := pgx.ConnectConfig(ctx, config)
 	if err != nil {
-		return nil, fmt.Errorf("connect for LISTEN: %w", err)
+		return fmt.Errorf("connect for LISTEN: %w", err)
 	}
 	listenCtx, cancel := context.WithTimeout(ctx, idleTimeout)
 	defer cancel()
 	if _, err := conn.Exec(listenCtx, "LISTEN "+change.Channel+"; LISTEN "+push.Channel); err != nil {
 		_ = conn.Close(listenCtx)
-		return nil, fmt.Errorf("execute LISTEN: %w", err)
+		return fmt.Errorf("execute LISTEN: %w", err)
 	}
-	return conn, nil
+	l.conn = conn
+	return nil
 }
 
-// run receives on conn, and on its replacements, until ctx ends.
-func (l listener) run(ctx context.Context, conn *pgx.Conn) {
+// run receives, and reconnects after every failure, until ctx ends.
+func (l *listener) run(ctx context.Context) {
 	for {
-		err := l.receive(ctx, conn)
-		_ = conn.Close(ctx)
+		err := l.receive(ctx)
+		_ = l.conn.Close(ctx)
 		if ctx.Err() != nil {
 			return
 		}
 		slog.WarnContext(ctx, "LISTEN interrupted", "error", err)
-		if conn = l.reconnect(ctx); conn == nil {
-			return
+		for l.connect(ctx) != nil {
+			if !waitFor(ctx, reconnectDelay) {
+				return
+			}
 		}
 		slog.InfoContext(ctx, "LISTEN restored")
 		l.onReconnect()
 	}
 }
 
-// reconnect returns nil only when ctx has ended.
-func (l listener) reconnect(ctx context.Context) *pgx.Conn {
-	for waitFor(ctx, reconnectDelay) {
-		if conn, err := l.connect(ctx); err == nil {
-			return conn
-		}
-	}
-	return nil
-}
-
-func (l listener) receive(ctx context.Context, conn *pgx.Conn) error {
+func (l *listener) receive(ctx context.Context) error {
 	for {
 		waitCtx, cancel := context.WithTimeout(ctx, idleTimeout)
-		notification, err := conn.WaitForNotification(waitCtx)
+		notification, err := l.conn.WaitForNotification(waitCtx)
 		cancel()
 		if err == nil {
 			l.onNotification(notification)
@@ -80,7 +77,7 @@ func (l listener) receive(ctx context.Context, conn *pgx.Conn) error {
 		}
 		// The probe tells a quiet connection from one that has died, with or without a reset.
 		pingCtx, cancel := context.WithTimeout(ctx, idleTimeout)
-		pingErr := conn.Ping(pingCtx)
+		pingErr := l.conn.Ping(pingCtx)
 		cancel()
 		if pingErr != nil {
 			return fmt.Errorf("wait for notification: %w; ping: %w", err, pingErr)

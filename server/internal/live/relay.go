@@ -28,6 +28,7 @@ const (
 
 // Events encodes the messages of the wire protocol, which the HTTP API defines.
 type Events struct {
+	Heartbeat []byte
 	// Sync tells a device that it may have missed events.
 	Sync               []byte
 	EncodeChange       func(ctx context.Context, resource change.Resource) ([]byte, error)
@@ -44,27 +45,29 @@ type Relay struct {
 	Events          Events
 	InvalidateCache func()
 
+	listener listener
 	// Notifications have their own queue, so that no other event delays them.
 	notificationIDs  chan string
 	changedResources chan change.Resource
 	syncRequests     chan struct{}
 }
 
-// Start returns once LISTEN is active. The relay then runs in workers until ctx ends.
-func (r *Relay) Start(ctx context.Context, workers *sync.WaitGroup) error {
+// Listen activates LISTEN. Call it before the first device can connect, and Run after it.
+func (r *Relay) Listen(ctx context.Context) error {
 	r.notificationIDs = make(chan string, queueCapacity)
 	r.changedResources = make(chan change.Resource, queueCapacity)
 	r.syncRequests = make(chan struct{}, 1)
+	r.listener = listener{db: r.DB, onNotification: r.enqueueMessage, onReconnect: r.requestSync}
+	return r.listener.connect(ctx)
+}
 
-	source := listener{db: r.DB, onNotification: r.enqueueMessage, onReconnect: r.requestSync}
-	conn, err := source.connect(ctx)
-	if err != nil {
-		return err
-	}
-	workers.Go(func() { source.run(ctx, conn) })
+// Run relays messages until ctx ends.
+func (r *Relay) Run(ctx context.Context) {
+	var workers sync.WaitGroup
+	workers.Go(func() { r.listener.run(ctx) })
 	workers.Go(func() { r.relayNotifications(ctx) })
 	workers.Go(func() { r.relayChanges(ctx) })
-	return nil
+	workers.Wait()
 }
 
 // enqueueMessage never blocks, so a slow broadcast cannot delay the next invalidation.
