@@ -10,6 +10,7 @@ import type { Snapshot } from '../api/snapshot';
 import { useNow } from '../utils/useNow';
 import { getFreshness, type Freshness } from './freshness';
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
 import { useIsOnline } from './useIsOnline';
 
 const STALE_TIME_MS = 10_000;
@@ -75,4 +76,9 @@ export function usePublicQuery<Data>(
       await refetch();
     },
   };
+}
+
+/** Refetches every public query that is on screen. */
+export function refreshPublicQueries(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: queryKeys.allPublic });
 }

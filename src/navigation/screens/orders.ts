@@ -1,3 +1,4 @@
+import { MyDistrictScreen } from '../../screens/settings/MyDistrictScreen';
 import type { ScreenMap } from '../routes';
 
-export const orderScreens: ScreenMap = {};
+export const orderScreens: ScreenMap = { MyDistrict: MyDistrictScreen };

@@ -1,3 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { LatestBroadcastCard } from '../../components/broadcasts/LatestBroadcastCard';
+import { Notice } from '../../components/common';
+import { NoOrdersCard } from '../../components/orders/NoOrdersCard';
+import { useFormatters } from '../../hooks/useFormatters';
+import {
+  findUrgentBroadcast,
+  getSituationWithoutOrders,
+} from '../../orders/situation';
+import { useRecentBroadcasts } from '../../queries/broadcasts';
+import { useEvacuationOrders } from '../../queries/evacuationOrders';
+import { hasActiveWarning, useWeather } from '../../queries/weather';
+import { useNow } from '../../utils/useNow';
+import { ActiveOrders } from './ActiveOrders';
+import { UnconfirmedSituation } from './UnconfirmedSituation';
+
+/** The top of Home: the active orders, the all-clear, or what cannot be checked. */
 export function SituationSection() {
-  return null;
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const now = useNow();
+  const orders = useEvacuationOrders();
+  const weather = useWeather();
+  const broadcasts = useRecentBroadcasts();
+
+  const urgentBroadcast = findUrgentBroadcast(broadcasts.data ?? [], now);
+  // The latest broadcast has its own card further down.
+  const urgentCard = urgentBroadcast &&
+    urgentBroadcast !== broadcasts.data?.[0] && (
+      <LatestBroadcastCard broadcast={urgentBroadcast} />
+    );
+
+  if (orders.data && orders.data.items.length > 0) {
+    return (
+      <>
+        <ActiveOrders orders={orders.data.items} />
+        {orders.freshness === 'stale' && (
+          <Notice
+            tone="caution"
+            icon="history"
+            message={t('orders.staleOrders', {
+              time: formatTimestamp(orders.asOf ?? now),
+            })}
+          />
+        )}
+        {urgentCard}
+      </>
+    );
+  }
+
+  const situation = getSituationWithoutOrders({
+    freshness: {
+      orders: orders.freshness,
+      weather: weather.freshness,
+      broadcasts: broadcasts.freshness,
+    },
+    hasWeatherWarning: hasActiveWarning(weather.data),
+    hasUrgentBroadcast: urgentBroadcast !== undefined,
+  });
+  return (
+    <>
+      {situation.kind === 'clear' && (
+        <NoOrdersCard checkedAt={orders.asOf ?? now} />
+      )}
+      {situation.kind === 'unconfirmed' && (
+        <UnconfirmedSituation
+          source={situation.source}
+          query={{ orders, weather, broadcasts }[situation.source]}
+          ordersAsOf={orders.asOf}
+          hasRetryButton={broadcasts.error === null}
+        />
+      )}
+      {urgentCard}
+    </>
+  );
 }

@@ -1,0 +1,28 @@
+import type { ScreenState } from '../support';
+
+const TOPICS = ['earthquake', 'flood', 'landslide', 'messageBoard'] as const;
+
+export const screenStates: ScreenState[] = [
+  {
+    name: 'overview',
+    route: { name: 'EmergencyGuide' },
+    getReadyElement: ({ page, t }) => page.getByText(t('guide.calls.fire')),
+  },
+  ...TOPICS.map<ScreenState>(topic => ({
+    name: `topic-${topic}`,
+    route: { name: 'GuideTopic', params: { topic } },
+    getReadyElement: ({ page, t }) =>
+      page.getByText(t(`guide.topics.${topic}.lead`)),
+  })),
+  {
+    name: 'phrase-cards',
+    route: { name: 'PhraseCards' },
+    getReadyElement: ({ page, t }) => page.getByText(t('guide.phrases.doctor')),
+  },
+  {
+    name: 'phrase-card',
+    route: { name: 'PhraseCard', params: { phraseId: 'shelter' } },
+    getReadyElement: ({ page, t }) =>
+      page.getByText(t('guide.cards.instruction')),
+  },
+];

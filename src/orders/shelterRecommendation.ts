@@ -1,0 +1,26 @@
+import type { EvacuationOrder } from '../api/evacuationOrders';
+import {
+  isAcceptingPeople,
+  type ListedShelter,
+} from '../shelters/shelterStatus';
+
+/** Returns the shelters that anyone may be sent to while `orders` are active. */
+export function listRecommendableShelters(
+  shelters: readonly ListedShelter[],
+  orders: readonly EvacuationOrder[],
+): ListedShelter[] {
+  return shelters.filter(
+    shelter =>
+      shelter.type === 'shelter' &&
+      isAcceptingPeople(shelter.lastKnownStatus) &&
+      !isWelfareOnly(shelter) &&
+      orders.every(order => shelter.hazards.includes(order.hazard)),
+  );
+}
+
+function isWelfareOnly({ designations }: ListedShelter): boolean {
+  return (
+    designations.length > 0 &&
+    designations.every(designation => designation === 'welfareShelter')
+  );
+}
