@@ -1,4 +1,4 @@
-import { createSnapshot } from '../api/snapshot';
+import { createSnapshot, type Snapshot } from '../api/snapshot';
 import { useNow } from '../utils/useNow';
 import { getFreshness } from './freshness';
 import {
@@ -43,4 +43,15 @@ export async function storeFeedData<Data>(
 ): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, createSnapshot(data));
+}
+
+/**
+ * Fetches regardless of the refresh interval. It returns what is cached
+ * afterwards, because a live event may have replaced the response.
+ */
+export async function refreshFeedData<Data>(
+  options: PublicQueryOptions<Data>,
+): Promise<Snapshot<Data> | undefined> {
+  await queryClient.fetchQuery({ ...options, staleTime: 0 });
+  return queryClient.getQueryData<Snapshot<Data>>(options.queryKey);
 }

@@ -1,3 +1,4 @@
+import { OutagesScreen } from '../../screens/outages/OutagesScreen';
 import type { ScreenMap } from '../routes';
 
-export const outageScreens: ScreenMap = {};
+export const outageScreens: ScreenMap = { Outages: OutagesScreen };

@@ -1,3 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow } from '../../components/common';
+import { BadgeHeading } from '../../components/weather/BadgeHeading';
+import { NoticeBadge } from '../../components/weather/NoticeBadge';
+import { getNoticeName } from '../../feeds/weatherNotices';
+import { useFormatters } from '../../hooks/useFormatters';
+import { isWarning, useWeather } from '../../queries/weather';
+import { useIsLargeText } from '../../theme';
+
+/** Shows the most severe warning. A stale one stays, with its time. */
 export function WeatherBanner() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTimestamp } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const { data: report, freshness } = useWeather();
+  const [warning, ...otherWarnings] = report?.items.filter(isWarning) ?? [];
+
+  if (!report || !warning) {
+    return null;
+  }
+  const details = [
+    freshness === 'current'
+      ? t('weather.banner.issuedAt', {
+          time: formatTimestamp(warning.issuedAt),
+        })
+      : t('common.asOf', { time: formatTimestamp(report.fetchedAt) }),
+  ];
+  if (otherWarnings.length > 0) {
+    details.push(t('weather.banner.more', { number: otherWarnings.length }));
+  }
+  const badge = <NoticeBadge notice={warning} />;
+  const texts = {
+    title: getNoticeName(warning, t),
+    subtitle: details.join(' · '),
+  };
+  const openWeather = () => navigation.navigate('Weather');
+
+  return isLargeText ? (
+    <Card onPress={openWeather}>
+      <BadgeHeading badge={badge} {...texts} />
+    </Card>
+  ) : (
+    <Card isPadded={false}>
+      <ListRow isTitleStrong leading={badge} {...texts} onPress={openWeather} />
+    </Card>
+  );
 }
