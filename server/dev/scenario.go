@@ -47,20 +47,27 @@ func (s scenarios) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 }
 
 func (s scenarios) apply(ctx context.Context, name string) error {
+	var orderErr error
 	switch name {
 	case scenarioNoWarnings:
-		s.feeds.SetFault(feedstub.AllPaths, nil)
-		s.feeds.SetWarnings()
-		s.feeds.IssueRiverForecast(jmariver.CodeLifted)
-		s.feeds.SetOutages()
+		s.stubNoWarnings()
+		orderErr = liftTyphoonOrder(ctx, s.server)
 	case scenarioTyphoon:
 		s.stubTyphoon()
+		orderErr = issueTyphoonOrder(ctx, s.server)
 	case scenarioUpstreamError:
 		s.feeds.SetFault(feedstub.AllPaths, feedstub.RespondWithStatus(http.StatusInternalServerError))
 	default:
 		return errUnknownScenario
 	}
-	return errors.Join(s.server.Weather.Refresh(ctx), s.server.Outages.Refresh(ctx))
+	return errors.Join(orderErr, s.server.Weather.Refresh(ctx), s.server.Outages.Refresh(ctx))
+}
+
+func (s scenarios) stubNoWarnings() {
+	s.feeds.SetFault(feedstub.AllPaths, nil)
+	s.feeds.SetWarnings()
+	s.feeds.IssueRiverForecast(jmariver.CodeLifted)
+	s.feeds.SetOutages()
 }
 
 func (s scenarios) stubTyphoon() {

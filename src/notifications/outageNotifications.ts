@@ -57,7 +57,9 @@ async function notifyOfChange(
       channel: 'outage',
       priority: 'normal',
       payload: { type: 'outage' },
-      ...(isRestored ? describeRestoration() : describeOutage(summary, newNames)),
+      ...(isRestored
+        ? describeRestoration()
+        : describeOutage(summary, newNames)),
     });
   }
   useSeenOutagesStore.setState({ areaNames });

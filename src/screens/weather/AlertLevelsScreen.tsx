@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, LevelBadge, Notice, Screen, Text } from '../../components/common';
+import {
+  Card,
+  LevelBadge,
+  Notice,
+  Screen,
+  Text,
+} from '../../components/common';
 import { BadgeHeading } from '../../components/weather/BadgeHeading';
 import { useLanguage } from '../../i18n';
 import type { AlertLevel } from '../../theme';
