@@ -1,6 +1,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"sync"
 
@@ -22,9 +23,9 @@ type liveDelivery struct {
 }
 
 // addLiveDelivery sets server.Hub and server.Presence.
-func addLiveDelivery(server *httpapi.Server, _ config.Config) liveDelivery {
+func addLiveDelivery(server *httpapi.Server, settings config.Config) liveDelivery {
 	instanceID, events := uuid.New(), server.NewLiveEvents()
-	server.Hub = live.NewHub(defaultMaxLiveConnections, events.Heartbeat)
+	server.Hub = live.NewHub(cmp.Or(settings.MaxLiveConnections, defaultMaxLiveConnections), events.Heartbeat)
 	server.Presence = live.Presence{DB: server.DB, Hub: server.Hub, InstanceID: instanceID}
 	return liveDelivery{
 		hub:      server.Hub,

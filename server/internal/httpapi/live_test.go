@@ -215,6 +215,15 @@ func TestLive_RequestsSyncAfterInterruptedListen(t *testing.T) {
 	assert.Equal(t, published.ID, waitForNotification(device).Payload.ID)
 }
 
+func TestLive_RefusesDeviceAboveConnectionLimit(t *testing.T) {
+	instance := apptest.Start(t, func(options *app.Options) { options.Config.MaxLiveConnections = 1 })
+	instance.ConnectDevice(language.Japanese)
+
+	response := instance.Public.Get("/live")
+
+	response.RequireProblem(http.StatusServiceUnavailable, "connection_limit_reached")
+}
+
 func TestLive_RejectsUnknownLanguage(t *testing.T) {
 	response := apptest.Start(t).Public.Get("/live?language=xx")
 
