@@ -1,14 +1,13 @@
 package shelterimport_test
 
 import (
-	"os"
-	"path/filepath"
 	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"machikoe/server/internal/realsample"
 	"machikoe/server/internal/shelter"
 	"machikoe/server/internal/shelterimport"
 	"machikoe/server/internal/town"
@@ -16,12 +15,7 @@ import (
 
 func parseRealFile(t *testing.T, name string) shelterimport.File {
 	t.Helper()
-	directory := os.Getenv("REAL_SAMPLES_DIRECTORY")
-	if directory == "" {
-		t.Skip("REAL_SAMPLES_DIRECTORY is not set")
-	}
-	content, err := os.ReadFile(filepath.Join(directory, "real-data", "shelter-files", name))
-	require.NoError(t, err)
+	content := realsample.Read(t, "real-data/shelter-files/"+name)
 	file, err := shelterimport.Parse(content, town.BoundingBox{West: 122, South: 20, East: 154, North: 46})
 	require.NoError(t, err)
 	return file
