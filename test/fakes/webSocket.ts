@@ -1,0 +1,40 @@
+import type { LiveEvent } from '../../src/api/notifications';
+
+/** A socket whose server side the test plays. */
+export class FakeWebSocket {
+  static instances: FakeWebSocket[] = [];
+
+  onmessage: ((message: { data: string }) => void) | null = null;
+  onclose: (() => void) | null = null;
+  isClosed = false;
+
+  constructor(readonly url: string) {
+    FakeWebSocket.instances.push(this);
+  }
+
+  static getLatest(): FakeWebSocket {
+    const socket = FakeWebSocket.instances.at(-1);
+    if (!socket) {
+      throw new Error('No WebSocket has been opened');
+    }
+    return socket;
+  }
+
+  receive(event: LiveEvent): void {
+    this.onmessage?.({ data: JSON.stringify(event) });
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.onclose?.();
+  }
+}
+
+/** Replaces the global WebSocket for the test file, and forgets earlier sockets. */
+export function installFakeWebSocket(): void {
+  FakeWebSocket.instances = [];
+  Object.defineProperty(globalThis, 'WebSocket', {
+    configurable: true,
+    value: FakeWebSocket,
+  });
+}
