@@ -1,3 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListGroup, ListRow } from '../../components/common';
+import { useNotificationPermission } from '../../queries/alertReadiness';
+import { useServices } from '../../services';
+import { useIsLargeText } from '../../theme';
+
+/** One row that invites to turn alerts on, or says that the system blocks them. */
 export function NotificationsOffNotice() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { linking } = useServices();
+  const { data: permission } = useNotificationPermission();
+  const isLargeText = useIsLargeText();
+
+  if (permission === undefined || permission === 'granted') {
+    return null;
+  }
+  return (
+    <ListGroup>
+      {permission === 'denied' ? (
+        <ListRow
+          isTitleStrong
+          leading={
+            !isLargeText && <IconTile icon="notifications-off" tone="caution" />
+          }
+          title={t('notifications.off.title')}
+          subtitle={t('notifications.off.openSettings')}
+          onPress={() => void linking.openSystemSettings()}
+        />
+      ) : (
+        <ListRow
+          isTitleStrong
+          leading={!isLargeText && <IconTile icon="notifications-active" />}
+          title={t('notifications.invitation.action')}
+          subtitle={t('notifications.invitation.message')}
+          onPress={() => navigation.navigate('NotificationPermission')}
+        />
+      )}
+    </ListGroup>
+  );
 }
