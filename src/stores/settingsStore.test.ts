@@ -4,7 +4,7 @@ import { useSettingsStore } from './settingsStore';
 
 async function launchApp(languageCode: string, storedSettings?: object) {
   const services = createFakeServices();
-  services.locale.getPreferredLocales = () => [{ languageCode }];
+  services.locale.getPreferredLocales.mockReturnValue([{ languageCode }]);
   if (storedSettings) {
     await services.keyValueStorage.setItem(
       'store.settings',

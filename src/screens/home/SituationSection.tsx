@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { LatestBroadcastCard } from '../../components/broadcasts/LatestBroadcastCard';
-import { Notice } from '../../components/common';
+import { InlineError } from '../../components/common';
 import { NoOrdersCard } from '../../components/orders/NoOrdersCard';
-import { useFormatters } from '../../hooks/useFormatters';
 import {
   findUrgentBroadcast,
   getSituationWithoutOrders,
 } from '../../orders/situation';
 import { useRecentBroadcasts } from '../../queries/broadcasts';
 import { useEvacuationOrders } from '../../queries/evacuationOrders';
+import { refreshPublicQueries } from '../../queries/publicQuery';
 import { hasActiveWarning, useWeather } from '../../queries/weather';
 import { useNow } from '../../utils/useNow';
 import { ActiveOrders } from './ActiveOrders';
@@ -17,13 +15,13 @@ import { UnconfirmedSituation } from './UnconfirmedSituation';
 
 /** The top of Home: the active orders, the all-clear, or what cannot be checked. */
 export function SituationSection() {
-  const { t } = useTranslation();
-  const { formatTimestamp } = useFormatters();
   const now = useNow();
   const orders = useEvacuationOrders();
   const weather = useWeather();
   const broadcasts = useRecentBroadcasts();
 
+  // When the broadcasts fail too, their section has Home's one Retry.
+  const hasRetryButton = broadcasts.error === null;
   const urgentBroadcast = findUrgentBroadcast(broadcasts.data ?? [], now);
   // The latest broadcast has its own card further down.
   const urgentCard = urgentBroadcast &&
@@ -34,14 +32,14 @@ export function SituationSection() {
   if (orders.data && orders.data.items.length > 0) {
     return (
       <>
-        <ActiveOrders orders={orders.data.items} />
-        {orders.freshness === 'stale' && (
-          <Notice
-            tone="caution"
-            icon="history"
-            message={t('orders.staleOrders', {
-              time: formatTimestamp(orders.asOf ?? now),
-            })}
+        <ActiveOrders
+          orders={orders.data.items}
+          staleAsOf={orders.freshness === 'stale' ? orders.asOf : undefined}
+        />
+        {orders.error && hasRetryButton && (
+          <InlineError
+            onRetry={refreshPublicQueries}
+            isRetrying={orders.isRefreshing}
           />
         )}
         {urgentCard}
@@ -68,7 +66,7 @@ export function SituationSection() {
           source={situation.source}
           query={{ orders, weather, broadcasts }[situation.source]}
           ordersAsOf={orders.asOf}
-          hasRetryButton={broadcasts.error === null}
+          hasRetryButton={hasRetryButton}
         />
       )}
       {urgentCard}
