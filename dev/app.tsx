@@ -2,6 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { startNotifications } from '../src/notifications/startNotifications';
 import { TextScaleContext } from '../src/theme';
 import { installAirplaneMode } from './device/airplaneMode';
 import { NotificationBanners } from './device/NotificationBanners';
@@ -18,6 +19,7 @@ function readInitialNavigationState(): InitialState | undefined {
 
 installAirplaneMode();
 const services = createBrowserServices();
+void startNotifications(services);
 const initialNavigationState = readInitialNavigationState();
 
 function SimulatedDevice() {
