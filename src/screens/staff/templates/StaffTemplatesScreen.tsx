@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../../api/types';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+  SkeletonCards,
+  Text,
+  type IconName,
+} from '../../../components/common';
+import { StaffQueryError } from '../../../components/staff/StaffQueryError';
+import { useLanguage } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useBroadcastTemplates } from '../../../queries/broadcastTemplates';
+import { useIsLargeText, type Tone } from '../../../theme';
+
+const CATEGORY_SECTIONS: {
+  category: Schemas['BroadcastCategory'];
+  tone: Tone;
+}[] = [
+  { category: 'emergency', tone: 'emergency' },
+  { category: 'evacuation', tone: 'caution' },
+  { category: 'general', tone: 'info' },
+];
+
+const TEMPLATE_ICONS: Partial<Record<string, IconName>> = {
+  strongEarthquake: 'earthquake',
+  fire: 'local-fire-department',
+  typhoonApproaching: 'cyclone',
+  sheltersOpened: 'meeting-room',
+  sheltersClosed: 'no-meeting-room',
+  fireExtinguished: 'fire-extinguisher',
+  roadClosed: 'remove-road',
+  roadReopened: 'add-road',
+  waterOutage: 'format-color-reset',
+  plannedWaterOutage: 'plumbing',
+  waterRestored: 'water-drop',
+  powerOutage: 'power-off',
+  heatStrokeAlert: 'thermostat',
+  bearSighting: 'pets',
+  drillAnnouncement: 'groups',
+};
+
+export function StaffTemplatesScreen({
+  navigation,
+}: ScreenProps<'StaffTemplates'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const query = useBroadcastTemplates();
+
+  return (
+    <Screen title={t('staffOrders.templates.title')}>
+      <Text color="textSecondary">
+        {t('staffOrders.templates.introduction')}
+      </Text>
+      <StaffQueryError query={query} />
+      {query.isPending && <SkeletonCards />}
+      {query.data &&
+        CATEGORY_SECTIONS.map(({ category, tone }) => (
+          <Section key={category} title={t(`common.categories.${category}`)}>
+            <ListGroup>
+              {query.data
+                .filter(template => template.category === category)
+                .map(template => (
+                  <ListRow
+                    key={template.id}
+                    title={template.names[language] ?? template.id}
+                    leading={
+                      !isLargeText && (
+                        <IconTile
+                          icon={TEMPLATE_ICONS[template.id] ?? 'campaign'}
+                          tone={tone}
+                          size={36}
+                        />
+                      )
+                    }
+                    onPress={() =>
+                      navigation.navigate('StaffTemplateForm', { template })
+                    }
+                  />
+                ))}
+            </ListGroup>
+          </Section>
+        ))}
+    </Screen>
+  );
+}
