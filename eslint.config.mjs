@@ -118,6 +118,11 @@ export default defineConfig(
     },
   },
   {
+    // The nearest tsconfig.json is the app's, which does not include this file.
+    files: ['playwright.config.ts'],
+    extends: [tseslint.configs.disableTypeChecked],
+  },
+  {
     files: ['src/**'],
     ignores: TEST_FILES,
     rules: {

@@ -2,8 +2,8 @@ import {
   NavigationContainer,
   type InitialState,
 } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { render, renderHook } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, render, renderHook } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -19,6 +19,9 @@ const SCREEN_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
+
+// react-query notifies components from a timer, outside React's act().
+notifyManager.setNotifyFunction(callback => act(callback));
 
 function createProviders(services: FakeServices) {
   return function Providers({ children }: { children: ReactNode }) {

@@ -1,4 +1,4 @@
-/** Fails when the code generated from `server/openapi.yaml` is out of date, and updates it. */
+/** Fails when a generated file is out of date, and updates it. */
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
@@ -7,12 +7,15 @@ import { runCommand } from './runCommand';
 const GENERATED_FILES = [
   'server/internal/httpapi/api/api.gen.go',
   'src/api/schema.gen.ts',
+  'src/assets/licences.gen.ts',
+  'THIRD_PARTY_NOTICES.md',
 ];
 
 const previousContents = GENERATED_FILES.map(file =>
   readFileSync(file, 'utf8'),
 );
 runCommand('npm', ['run', 'generate:api']);
+runCommand('npm', ['run', 'generate:licences']);
 const outdatedFiles = GENERATED_FILES.filter(
   (file, index) => readFileSync(file, 'utf8') !== previousContents[index],
 );
@@ -22,4 +25,4 @@ assert.deepEqual(
   [],
   `Commit the regenerated ${outdatedFiles.join(' and ')}`,
 );
-console.log('The generated code matches server/openapi.yaml');
+console.log('The generated files are up to date');
