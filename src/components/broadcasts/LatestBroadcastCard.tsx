@@ -13,6 +13,8 @@ import { Button, Card, IconButton, PressableRow, Text } from '../common';
 import { BroadcastMetadata } from './BroadcastMetadata';
 import { UntranslatedLabel } from './UntranslatedLabel';
 
+const MAX_EXCERPT_LENGTH = 140;
+
 export function LatestBroadcastCard({ broadcast }: { broadcast: Broadcast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,7 +52,7 @@ export function LatestBroadcastCard({ broadcast }: { broadcast: Broadcast }) {
             language={text.language}
             numberOfLines={2}
           >
-            {text.body.replace(/\s+/g, ' ')}
+            {getExcerpt(text.body)}
           </Text>
           {text.language !== language && <UntranslatedLabel />}
         </View>
@@ -74,6 +76,14 @@ export function LatestBroadcastCard({ broadcast }: { broadcast: Broadcast }) {
       )}
     </Card>
   );
+}
+
+/** Shortens `body`, because a screen reader also speaks the lines that are clipped. */
+function getExcerpt(body: string): string {
+  const characters = Array.from(body.replace(/\s+/g, ' '));
+  return characters.length > MAX_EXCERPT_LENGTH
+    ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
+    : characters.join('');
 }
 
 const styles = StyleSheet.create({

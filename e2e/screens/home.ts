@@ -1,0 +1,52 @@
+import { type Device, expect, type ScreenState } from '../support';
+
+const PUBLIC_PATHS = [
+  '/broadcasts',
+  '/evacuation-orders',
+  '/hazard-maps',
+  '/outages',
+  '/shelters',
+  '/weather',
+];
+
+const getUnheardDot = ({ page, t }: Device) =>
+  page.getByRole('img', { name: t('broadcasts.unheard') });
+const getOfflineBar = ({ page }: Device) => page.getByRole('status');
+
+export const screenStates: ScreenState[] = [
+  { name: 'content', getReadyElement: getUnheardDot },
+  {
+    name: 'typhoon',
+    arrange: ({ server }) => server.setScenario('typhoon'),
+    getReadyElement: getUnheardDot,
+  },
+  {
+    name: 'empty',
+    seed: 'minimal',
+    getReadyElement: ({ page, t }) => page.getByText(t('broadcasts.empty')),
+  },
+  {
+    name: 'loading',
+    responses: Object.fromEntries(PUBLIC_PATHS.map(path => [path, 'pending'])),
+    getReadyElement: ({ page }) => page.getByRole('progressbar'),
+  },
+  {
+    name: 'server-error',
+    responses: Object.fromEntries(PUBLIC_PATHS.map(path => [path, 503])),
+    getReadyElement: ({ page, t }) =>
+      page.getByText(t('common.serverUnreachable')),
+  },
+  {
+    name: 'offline',
+    async act(device) {
+      await expect(getUnheardDot(device)).toBeVisible();
+      await device.setOnline(false);
+    },
+    getReadyElement: getOfflineBar,
+  },
+  {
+    name: 'offline-first-launch',
+    deviceOptions: { isOnline: false },
+    getReadyElement: getOfflineBar,
+  },
+];
