@@ -9,6 +9,7 @@ import type { ComponentType } from 'react';
 
 import { recordScreenView } from '../analytics/screenViews';
 import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
+import { renderScreenLayout } from '../screens/staff/signIn/StaffSessionGate';
 import { useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
 import type { RootStackParamList, RouteName } from './routes';
@@ -41,6 +42,7 @@ export function RootNavigator({
     >
       <Stack.Navigator
         initialRouteName="Home"
+        screenLayout={renderScreenLayout}
         screenListeners={({ route }) => ({
           focus: () => void recordScreenView(route.name),
         })}

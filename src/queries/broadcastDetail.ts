@@ -12,6 +12,8 @@ import {
   useWithdrawnBroadcastIds,
 } from './withdrawnBroadcasts';
 
+const WITHDRAWN_CODE = 'broadcast_withdrawn';
+
 interface BroadcastResult extends PublicQueryResult<Broadcast> {
   isWithdrawn: boolean;
   isNotFound: boolean;
@@ -26,7 +28,9 @@ export function useBroadcast(broadcastId: string): BroadcastResult {
     ),
   );
   const recent = useRecentBroadcasts();
-  const isWithdrawn = useWithdrawnBroadcastIds().has(broadcastId);
+  const isWithdrawn =
+    useWithdrawnBroadcastIds().has(broadcastId) ||
+    detail.error?.code === WITHDRAWN_CODE;
 
   const listedBroadcast = recent.data?.find(({ id }) => id === broadcastId);
   const isListedNewer =
@@ -55,7 +59,7 @@ async function fetchBroadcastOrRecordWithdrawal(
   try {
     return await fetchBroadcast(broadcastId, previous);
   } catch (error) {
-    if (toApiError(error).code === 'broadcast_withdrawn') {
+    if (toApiError(error).code === WITHDRAWN_CODE) {
       recordWithdrawal(broadcastId);
     }
     throw error;

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Screen } from '../../components/common';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecentBroadcasts } from '../../queries/broadcasts';
-import { queryClient } from '../../queries/queryClient';
-import { queryKeys } from '../../queries/queryKeys';
+import { refreshPublicQueries } from '../../queries/publicQuery';
 import { spacing, useIsLargeText } from '../../theme';
 import { BroadcastsTile } from './BroadcastsTile';
 import { HazardMapsTile } from './HazardMapsTile';
@@ -48,10 +47,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       />
     </Screen>
   );
-}
-
-function refreshPublicQueries() {
-  return queryClient.invalidateQueries({ queryKey: queryKeys.allPublic });
 }
 
 const styles = StyleSheet.create({

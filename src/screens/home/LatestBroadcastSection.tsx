@@ -1,6 +1,7 @@
 import { LatestBroadcastCard } from '../../components/broadcasts/LatestBroadcastCard';
 import { QueryStatus, SkeletonCards } from '../../components/common';
 import { useRecentBroadcasts } from '../../queries/broadcasts';
+import { refreshPublicQueries } from '../../queries/publicQuery';
 
 export function LatestBroadcastSection() {
   const query = useRecentBroadcasts();
@@ -8,7 +9,8 @@ export function LatestBroadcastSection() {
 
   return (
     <>
-      <QueryStatus query={query} />
+      {/* This is Home's only Retry while the server is down, so it refreshes everything. */}
+      <QueryStatus query={{ ...query, refresh: refreshPublicQueries }} />
       {query.isLoading && <SkeletonCards count={1} />}
       {latestBroadcast && <LatestBroadcastCard broadcast={latestBroadcast} />}
     </>
