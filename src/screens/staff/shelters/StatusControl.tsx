@@ -78,7 +78,7 @@ export function StatusControl({
           const isSaving = setStatus.isPending && choice === lastChoice;
           const tone = isConfirmed ? CHOICE_TONES[choice] : 'neutral';
           const isTinted = isSelected || !hasValue;
-          const text = t(`staffShelters.status.${choice}`);
+          const text = t(`shelters.status.${choice}`);
           return (
             <Pressable
               key={choice}
