@@ -125,3 +125,8 @@ func (f *orderFixture) execSQL(sql string, args ...any) {
 	_, err := f.Server.DB.Exec(f.t.Context(), sql, args...)
 	require.NoError(f.t, err)
 }
+
+func (f *orderFixture) withdrawBroadcast(id uuid.UUID) apptest.Response {
+	f.t.Helper()
+	return f.officer.Post("/staff/broadcasts/"+id.String()+"/withdraw", nil)
+}

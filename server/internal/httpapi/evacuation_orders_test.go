@@ -262,12 +262,10 @@ func TestWithdrawBroadcast_RejectsAnActiveOrder(t *testing.T) {
 	f := newOrderFixture(t)
 	broadcastID := f.issueOrder(4, "honmachi", "narato")
 	f.liftOrder("ended", "narato")
-	path := "/staff/broadcasts/" + broadcastID.String()
-	stored := apptest.Decode[api.StaffBroadcast](f.officer.Get(path), http.StatusOK)
 
-	response := f.officer.Post(path+"/withdraw", map[string]int{"version": stored.Version})
+	response := f.withdrawBroadcast(broadcastID)
 
-	assert.Equal(t, http.StatusConflict, response.Status)
+	response.RequireProblem(http.StatusConflict, "order_active")
 	assert.EqualValues(t, "published", f.getBroadcast(broadcastID).Status)
 }
 
@@ -280,4 +278,15 @@ func TestListStaffOrders_ReportsNoDeviceCountBeforeDelivery(t *testing.T) {
 	require.Len(t, orders.Items, 1)
 	assert.Equal(t, broadcastID, orders.Items[0].BroadcastID)
 	assert.Nil(t, orders.Items[0].SentDeviceCount)
+}
+
+func TestRetractOrder_RepublishesAWithdrawnBroadcastThatItRestores(t *testing.T) {
+	f := newOrderFixture(t)
+	restoredID := f.issueOrder(3, "honmachi")
+	f.issueOrder(4, "honmachi")
+	require.Equal(t, http.StatusOK, f.withdrawBroadcast(restoredID).Status)
+
+	f.liftOrder("issuedInError", "honmachi")
+
+	assert.EqualValues(t, "published", f.getBroadcast(restoredID).Status)
 }
