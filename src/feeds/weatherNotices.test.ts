@@ -2,11 +2,11 @@ import i18next from 'i18next';
 
 import { buildWeatherNotice } from '../../test/factories/weather';
 import { initializeI18n } from '../i18n';
-import { getNoticeAction, getNoticeName } from './weatherNotices';
+import { getNoticeAction, getNoticeTitle } from './weatherNotices';
 
 beforeAll(() => initializeI18n('en'));
 
-describe('getNoticeName', () => {
+describe('getNoticeTitle', () => {
   it('reads a colliding code in its own code space', () => {
     const flood = buildWeatherNotice({
       codeSpace: 'river',
@@ -16,7 +16,7 @@ describe('getNoticeName', () => {
       riverName: '若葉川',
     });
 
-    expect(getNoticeName(flood, i18next.t)).toBe(
+    expect(getNoticeTitle(flood, i18next.t)).toBe(
       'Level 2 Advisory (Flood): 若葉川',
     );
   });
@@ -24,7 +24,7 @@ describe('getNoticeName', () => {
   it('calls an unknown code a warning', () => {
     const notice = buildWeatherNotice({ code: '99', alertLevel: null });
 
-    expect(getNoticeName(notice, i18next.t)).toBe('Weather warning (code 99)');
+    expect(getNoticeTitle(notice, i18next.t)).toBe('Weather warning (code 99)');
   });
 });
 

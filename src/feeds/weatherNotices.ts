@@ -68,14 +68,19 @@ export function getNoticeHazard({
 
 /** Returns JMA's own term. A code that is newer than this build is still named. */
 export function getNoticeName(notice: WeatherNotice, t: TFunction): string {
-  const { codeSpace, code, level, alertLevel, riverName } = notice;
+  const { codeSpace, code, level, alertLevel } = notice;
   if (codeSpace === 'weather' && isWeatherCode(code)) {
     return t(`weather.codes.${code}`);
   }
-  const name =
-    codeSpace === 'river' && alertLevel !== null
-      ? t(`weather.riverLevels.${level}`)
-      : t('weather.unknownCode', { code });
+  return codeSpace === 'river' && alertLevel !== null
+    ? t(`weather.riverLevels.${level}`)
+    : t('weather.unknownCode', { code });
+}
+
+/** Returns the name together with the river, if there is one. */
+export function getNoticeTitle(notice: WeatherNotice, t: TFunction): string {
+  const name = getNoticeName(notice, t);
+  const { riverName } = notice;
   return riverName ? t('weather.riverNotice', { name, riverName }) : name;
 }
 

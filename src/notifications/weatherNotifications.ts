@@ -6,7 +6,7 @@ import {
   colorLevels,
   getNoticeAction,
   getNoticeHazard,
-  getNoticeName,
+  getNoticeTitle,
 } from '../feeds/weatherNotices';
 import { refreshFeedData, storeFeedData } from '../queries/feedQuery';
 import { isWarning, weatherQuery } from '../queries/weather';
@@ -93,7 +93,7 @@ function buildNotification(notice: WeatherNotice): DeviceNotification {
     id: `${notice.id}:${notice.level}:${notice.issuedAt}`,
     channel: 'weather',
     priority: notice.level === 'warning' ? 'normal' : 'alarm',
-    title: getNoticeName(notice, i18next.t),
+    title: getNoticeTitle(notice, i18next.t),
     body: getNoticeAction(notice, i18next.t),
     payload: { type: 'weather' },
   };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../components/common';
 import { BadgeHeading } from '../../components/weather/BadgeHeading';
 import { NoticeBadge } from '../../components/weather/NoticeBadge';
-import { getNoticeName } from '../../feeds/weatherNotices';
+import { getNoticeTitle } from '../../feeds/weatherNotices';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isWarning, useWeather } from '../../queries/weather';
 import { useIsLargeText } from '../../theme';
@@ -33,7 +33,7 @@ export function WeatherBanner() {
   }
   const badge = <NoticeBadge notice={warning} />;
   const texts = {
-    title: getNoticeName(warning, t),
+    title: getNoticeTitle(warning, t),
     subtitle: details.join(' · '),
   };
   const openWeather = () => navigation.navigate('Weather');

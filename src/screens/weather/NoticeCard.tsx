@@ -32,6 +32,11 @@ export function NoticeCard({ notice }: { notice: WeatherNotice }) {
         title={getNoticeName(notice, t)}
         subtitle={`${issued} · ${expiry}`}
       />
+      {notice.riverName ? (
+        <Text variant="bodyStrong">
+          {t('weather.river', { riverName: notice.riverName })}
+        </Text>
+      ) : null}
       <Text color={isWarning(notice) ? 'text' : 'textSecondary'}>
         {getNoticeAction(notice, t)}
       </Text>
