@@ -1,5 +1,9 @@
 import type { Schemas } from '../../api/types';
+import { StaffBroadcastScreen } from '../../screens/staff/broadcasts/StaffBroadcastScreen';
+import { StaffBroadcastsScreen } from '../../screens/staff/broadcasts/StaffBroadcastsScreen';
 import { StaffConsoleScreen } from '../../screens/staff/console/StaffConsoleScreen';
+import { StaffBroadcastEditorScreen } from '../../screens/staff/editor/StaffBroadcastEditorScreen';
+import { StaffBroadcastReviewScreen } from '../../screens/staff/editor/StaffBroadcastReviewScreen';
 import { StaffSignInScreen } from '../../screens/staff/signIn/StaffSignInScreen';
 import type { ScreenMap } from '../routes';
 
@@ -24,4 +28,8 @@ declare module '../routes' {
 export const staffScreens: ScreenMap = {
   StaffSignIn: StaffSignInScreen,
   StaffConsole: StaffConsoleScreen,
+  StaffBroadcasts: StaffBroadcastsScreen,
+  StaffBroadcast: StaffBroadcastScreen,
+  StaffBroadcastEditor: StaffBroadcastEditorScreen,
+  StaffBroadcastReview: StaffBroadcastReviewScreen,
 };

@@ -20,7 +20,7 @@ export function RecordsSection() {
       <ListGroup>
         <ListRow
           icon="campaign"
-          title={t('staff.broadcasts.title')}
+          title={t('broadcasts.listTitle')}
           value={
             draftCount > 0
               ? t('staff.console.draftCount', { count: draftCount })

@@ -12,6 +12,7 @@ import { queryKeys } from '../../../queries/queryKeys';
 import { ActiveOrdersSection } from './ActiveOrdersSection';
 import { RecordsSection } from './RecordsSection';
 import { SystemStatusSection } from './SystemStatusSection';
+import { UnsentDraftsSection } from './UnsentDraftsSection';
 
 export function StaffConsoleScreen({
   navigation,
@@ -47,6 +48,7 @@ export function StaffConsoleScreen({
         />
       </ButtonRow>
       <ActiveOrdersSection />
+      <UnsentDraftsSection />
       <RecordsSection />
       <SystemStatusSection />
     </Screen>

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type FormValues,
+  MAX_BODY_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../../broadcastEditing/formValues';
+import {
+  type LocalDraft,
+  storeLocalDraft,
+} from '../../../broadcastEditing/localDraftStore';
+import {
+  Button,
+  ButtonRow,
+  FieldError,
+  FormTextField,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+} from '../../../components/common';
+import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
+import { AudioField } from './AudioField';
+import { CategoryField } from './CategoryField';
+import { PushField } from './PushField';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+import { SubmitProblemDialog } from './SubmitProblemDialog';
+import { TranslationsSection } from './TranslationsSection';
+import { useDraftForm } from './useDraftForm';
+import { useSubmitDraft } from './useSubmitDraft';
+
+interface BroadcastEditorProps {
+  /** Called once, on mount. */
+  createDraft: () => LocalDraft;
+  isRestored?: boolean;
+}
+
+export function BroadcastEditor({
+  createDraft,
+  isRestored = false,
+}: BroadcastEditorProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { form, draft } = useDraftForm(createDraft);
+  const saveDraft = useSubmitDraft('draft');
+  const [isNew] = useState(draft.base === null && !draft.values.titleJa);
+  const isPublished = draft.base?.isPublished ?? false;
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+
+  const submitAsDraft = (values: FormValues) =>
+    saveDraft.mutate(
+      { ...draft, values },
+      {
+        onError: error => {
+          if (applyFieldErrors(error, form.setError)) {
+            saveDraft.reset();
+          }
+        },
+      },
+    );
+
+  const openReview = (values: FormValues) => {
+    storeLocalDraft({ ...draft, values });
+    navigation.navigate('StaffBroadcastReview', { localDraftId: draft.id });
+  };
+
+  return (
+    <Screen
+      title={t(draft.base ? 'staff.editor.editTitle' : 'staff.broadcasts.new')}
+      footer={
+        <>
+          {hasErrors && <FieldError message={t('common.errors.invalid')} />}
+          <ButtonRow>
+            {!isPublished && (
+              <Button
+                variant="secondary"
+                label={t('staff.editor.saveDraft')}
+                isBusy={saveDraft.isPending}
+                onPress={() => void form.handleSubmit(submitAsDraft)()}
+              />
+            )}
+            <Button
+              label={t('staff.editor.review')}
+              isDisabled={saveDraft.isPending}
+              onPress={() => void form.handleSubmit(openReview)()}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        {isRestored && <RestoredDraftNotice draft={draft} />}
+        {isPublished && <Notice message={t('staff.editor.correctionNote')} />}
+        {isNew && (
+          <ListGroup>
+            <ListRow
+              icon="auto-awesome"
+              title={t('staff.editor.templates')}
+              subtitle={t('staff.editor.templatesHint')}
+              onPress={() => navigation.navigate('StaffTemplates')}
+            />
+          </ListGroup>
+        )}
+        <CategoryField />
+        <FormTextField
+          control={form.control}
+          name="titleJa"
+          language="ja"
+          label={t('staff.editor.titleJa')}
+          maxCharacterCount={MAX_TITLE_LENGTH}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('bodyJa')}
+        />
+        <FormTextField
+          multiline
+          control={form.control}
+          name="bodyJa"
+          language="ja"
+          label={t('staff.editor.bodyJa')}
+          maxCharacterCount={MAX_BODY_LENGTH}
+        />
+        {!isPublished && <PushField />}
+        <AudioField draft={draft} />
+        <TranslationsSection />
+      </FormProvider>
+      <SubmitProblemDialog draft={draft} submission={saveDraft} />
+    </Screen>
+  );
+}
