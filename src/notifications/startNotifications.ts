@@ -16,8 +16,9 @@ export async function startNotifications(
   services: Services,
 ): Promise<Unsubscribe> {
   await bootstrap(services);
-  // Android drops a notification whose channel does not exist yet.
-  await configureChannels(services.push);
+  // Android drops a notification whose channel does not exist yet. Should this
+  // fail, the channels of an earlier launch remain and delivery still starts.
+  await configureChannels(services.push).catch(() => undefined);
   const liveUpdates = startLiveUpdates(services);
 
   async function resumeDelivery() {

@@ -34,6 +34,7 @@ export interface PushService {
   getPermissionStatus: () => Promise<PermissionStatus>;
   /** Creates or renames the channels that Android's settings list. */
   configureChannels: (names: ChannelNames) => Promise<void>;
+  /** Does nothing without the permission. */
   showNotification: (notification: DeviceNotification) => Promise<void>;
   getDisplayedNotifications: () => Promise<DisplayedNotification[]>;
   cancelNotification: (id: string) => Promise<void>;

@@ -14,11 +14,6 @@ export function AlertCheckScreen() {
   return (
     <Screen title={t('notifications.check.title')}>
       <Summary results={Object.values(checks)} />
-      <ListGroup>
-        <AlertCheckRow check={checks.permission} />
-        <AlertCheckRow check={checks.connection} />
-        <AlertCheckRow check={checks.battery} />
-      </ListGroup>
       {platform === 'ios' && (
         <Notice
           tone="caution"
@@ -27,6 +22,11 @@ export function AlertCheckScreen() {
           message={t('notifications.check.iosLimit.message')}
         />
       )}
+      <ListGroup>
+        <AlertCheckRow check={checks.permission} />
+        <AlertCheckRow check={checks.connection} />
+        <AlertCheckRow check={checks.battery} />
+      </ListGroup>
       <TestNotificationSection
         isPermitted={checks.permission.status === 'passed'}
       />

@@ -64,6 +64,11 @@ export function createNativePush(storage: KeyValueStorage): PushService {
     },
     configureChannels: names => notifee.createChannels(buildChannels(names)),
     async showNotification(notification) {
+      // iOS rejects without the permission, and a rejection would be retried forever.
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      if (authorizationStatus < AuthorizationStatus.AUTHORIZED) {
+        return;
+      }
       await notifee.displayNotification(buildNotification(notification));
       received.emit(notification);
     },

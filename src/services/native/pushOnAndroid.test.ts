@@ -68,6 +68,12 @@ describe('createNativePush on Android', () => {
     });
   });
 
+  it('shows nothing without the permission', async () => {
+    await createPush(AuthorizationStatus.DENIED).showNotification(alarm);
+
+    expect(notifeeModule.displayNotification).not.toHaveBeenCalled();
+  });
+
   it('reports a permission that was never requested as undetermined', async () => {
     const push = createPush(AuthorizationStatus.DENIED);
 
