@@ -51,10 +51,10 @@ func TestGet_LoadsOnceForConcurrentReaders(t *testing.T) {
 		cache := responsecache.New(time.Now)
 		var loadCount atomic.Int32
 		release := make(chan struct{})
-		load := func(context.Context) (any, error) {
+		load := func(ctx context.Context) (any, error) {
 			loadCount.Add(1)
 			<-release
-			return "content", nil
+			return "content", ctx.Err()
 		}
 
 		var readers sync.WaitGroup
