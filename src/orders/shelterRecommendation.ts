@@ -1,4 +1,5 @@
 import type { EvacuationOrder } from '../api/evacuationOrders';
+import { isWelfareOnly } from '../shelters/shelterFilters';
 import {
   isAcceptingPeople,
   type ListedShelter,
@@ -15,12 +16,5 @@ export function listRecommendableShelters(
       isAcceptingPeople(shelter.lastKnownStatus) &&
       !isWelfareOnly(shelter) &&
       orders.every(order => shelter.hazards.includes(order.hazard)),
-  );
-}
-
-function isWelfareOnly({ designations }: ListedShelter): boolean {
-  return (
-    designations.length > 0 &&
-    designations.every(designation => designation === 'welfareShelter')
   );
 }
