@@ -4,6 +4,7 @@ const PUBLIC_PATHS = [
   '/broadcasts',
   '/evacuation-orders',
   '/hazard-maps',
+  '/notifications',
   '/outages',
   '/shelters',
   '/weather',

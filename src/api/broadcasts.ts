@@ -11,6 +11,11 @@ interface PageFilter {
   category?: BroadcastCategory;
 }
 
+/** Returns true for an order's broadcast that applies to none of its districts any more. */
+export function isSuperseded({ orderStatus }: Broadcast): boolean {
+  return orderStatus === 'superseded' || orderStatus === 'retracted';
+}
+
 export function fetchBroadcastPage(
   { cursor, category }: PageFilter,
   previous?: Snapshot<BroadcastPage>,

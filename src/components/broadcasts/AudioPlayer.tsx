@@ -21,6 +21,7 @@ import { usePlayback } from './usePlayback';
 
 const HEARD_POSITION_SEC = 5;
 const SKIP_SEC = 10;
+const SKIP_BUTTON_SIZE = 56;
 
 interface AudioPlayerProps {
   track: AudioTrack;
@@ -120,6 +121,7 @@ export function AudioPlayer({
         </View>
         <IconButton
           icon="replay-10"
+          size={SKIP_BUTTON_SIZE}
           color="text"
           label={t('broadcasts.player.skipBack')}
           onPress={() => skipBy(-SKIP_SEC)}
@@ -137,6 +139,7 @@ export function AudioPlayer({
         />
         <IconButton
           icon="forward-10"
+          size={SKIP_BUTTON_SIZE}
           color="text"
           label={t('broadcasts.player.skipForward')}
           onPress={() => skipBy(SKIP_SEC)}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Broadcast } from '../../api/broadcasts';
+import { type Broadcast, isSuperseded } from '../../api/broadcasts';
 import { spacing } from '../../theme';
-import { Badge, CategoryBadge, Text } from '../common';
+import { Badge, CategoryBadge, Icon, Text } from '../common';
 import { UnheardDot } from './UnheardDot';
 
 interface BroadcastMetadataProps {
@@ -11,6 +11,7 @@ interface BroadcastMetadataProps {
   /** The formatted `airedAt`. */
   time: string;
   isUnheard?: boolean;
+  hasAudioIcon?: boolean;
   /** Omits the corrected and superseded badges, where notices say the same. */
   isStatusHidden?: boolean;
 }
@@ -20,12 +21,11 @@ export function BroadcastMetadata({
   broadcast,
   time,
   isUnheard = false,
+  hasAudioIcon = false,
   isStatusHidden = false,
 }: BroadcastMetadataProps) {
   const { t } = useTranslation();
-  const { category, correctedAt, orderStatus } = broadcast;
-  const isSuperseded =
-    orderStatus === 'superseded' || orderStatus === 'retracted';
+  const { category, correctedAt } = broadcast;
 
   return (
     <View style={styles.row}>
@@ -37,10 +37,15 @@ export function BroadcastMetadata({
         {!isStatusHidden && correctedAt !== null && (
           <Badge icon="edit" label={t('broadcasts.corrected')} />
         )}
-        {!isStatusHidden && isSuperseded && (
+        {!isStatusHidden && isSuperseded(broadcast) && (
           <Badge icon="history" label={t('broadcasts.superseded')} />
         )}
       </View>
+      {hasAudioIcon && (
+        <View accessible role="img" aria-label={t('broadcasts.player.title')}>
+          <Icon name="volume-up" size={18} />
+        </View>
+      )}
       {isUnheard && <UnheardDot />}
     </View>
   );

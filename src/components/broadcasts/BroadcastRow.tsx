@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Broadcast } from '../../api/broadcasts';
 import { useLanguage } from '../../i18n';
 import { getBroadcastText } from '../../i18n/broadcastText';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { useIsHeard } from '../../stores/heardMarksStore';
 import { radii, spacing, useTheme } from '../../theme';
 import { formatTime } from '../../utils/time';
@@ -28,6 +29,7 @@ export const BroadcastRow = memo(function BroadcastRow({
   const { colors } = useTheme();
   const language = useLanguage();
   const isHeard = useIsHeard(broadcast);
+  const isOnline = useIsOnline();
   const text = getBroadcastText(broadcast, language);
 
   return (
@@ -49,6 +51,7 @@ export const BroadcastRow = memo(function BroadcastRow({
           broadcast={broadcast}
           time={formatTime(broadcast.airedAt, language)}
           isUnheard={!isHeard}
+          hasAudioIcon={isOnline && broadcast.audioUrl !== null}
         />
         <Text
           variant={isHeard ? 'body' : 'bodyStrong'}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Broadcast } from '../../api/broadcasts';
+import { type Broadcast, isSuperseded } from '../../api/broadcasts';
 import { BroadcastMetadata } from '../../components/broadcasts/BroadcastMetadata';
 import { OrderStatusNotice } from '../../components/broadcasts/OrderStatusNotice';
 import {
@@ -98,9 +98,17 @@ export function BroadcastArticle({ broadcast, query }: BroadcastArticleProps) {
           />
         ) : null}
         {localizedText.language !== language && <TranslationNote />}
-        <Text selectable variant="reading" language={text.language}>
-          {text.body}
-        </Text>
+        {text.body.split(/\s*\n\s*/).map((paragraph, index) => (
+          <Text
+            key={index}
+            selectable
+            variant="reading"
+            color={isSuperseded(broadcast) ? 'textSecondary' : 'text'}
+            language={text.language}
+          >
+            {paragraph}
+          </Text>
+        ))}
       </View>
       {localizedText.language !== 'ja' && (
         <Chip

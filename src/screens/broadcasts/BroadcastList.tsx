@@ -97,7 +97,7 @@ export function BroadcastList({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingTop: 0 },
+  content: { gap: 0 },
   dayHeading: {
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.lg,
