@@ -189,8 +189,8 @@ function PlayerMessage({
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   side: { flex: 1, alignItems: 'flex-start' },
-  trailingSide: { alignItems: 'flex-end' },
-  rate: { minWidth: 58, paddingHorizontal: spacing.xs },
+  trailingSide: { minWidth: 60, alignItems: 'flex-end' },
+  rate: { minWidth: 60, paddingHorizontal: spacing.xs },
   message: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type Broadcast, isSuperseded } from '../../api/broadcasts';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Badge, CategoryBadge, Icon, Text } from '../common';
 import { UnheardDot } from './UnheardDot';
 
@@ -25,6 +25,7 @@ export function BroadcastMetadata({
   isStatusHidden = false,
 }: BroadcastMetadataProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { category, correctedAt } = broadcast;
 
   return (
@@ -41,7 +42,7 @@ export function BroadcastMetadata({
           <Badge icon="history" label={t('broadcasts.superseded')} />
         )}
       </View>
-      {hasAudioIcon && (
+      {hasAudioIcon && !isLargeText && (
         <View accessible role="img" aria-label={t('broadcasts.player.title')}>
           <Icon name="volume-up" size={18} />
         </View>

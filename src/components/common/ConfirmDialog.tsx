@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 
-interface ConfirmDialogProps extends DialogProps {
+interface ConfirmDialogProps extends Omit<DialogProps, 'footer'> {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -19,32 +17,29 @@ export function ConfirmDialog({
   isDestructive = false,
   isBusy = false,
   onConfirm,
-  children,
   ...dialogProps
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
 
   return (
-    <Dialog {...dialogProps}>
-      {children}
-      <View style={styles.actions}>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isBusy={isBusy}
-          onPress={onConfirm}
-        />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          isDisabled={isBusy}
-          onPress={dialogProps.onCancel}
-        />
-      </View>
-    </Dialog>
+    <Dialog
+      {...dialogProps}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            isDisabled={isBusy}
+            onPress={dialogProps.onCancel}
+          />
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
-});

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -15,6 +15,8 @@ export interface DialogProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   message?: string;
+  /** Buttons that stay visible while the content scrolls. */
+  footer?: ReactNode;
   /** Called by Android's back button and the screen reader's escape gesture. */
   onCancel: () => void;
 }
@@ -23,6 +25,7 @@ export function Dialog({
   isVisible,
   title,
   message,
+  footer,
   onCancel,
   children,
 }: DialogProps) {
@@ -55,6 +58,7 @@ export function Dialog({
           ]}
         >
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -64,6 +68,7 @@ export function Dialog({
             {message ? <Text color="textSecondary">{message}</Text> : null}
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -84,5 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     ...shadows.raised,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
 });
