@@ -118,6 +118,11 @@ export default defineConfig(
     },
   },
   {
+    files: ['index.js'],
+    extends: [eslint.configs.recommended],
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+  },
+  {
     // The nearest tsconfig.json is the app's, which does not include this file.
     files: ['playwright.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],

@@ -37,6 +37,18 @@ test.describe('the simulated device', () => {
     expect(await outcome).toBe('error');
   });
 
+  test('closes the live connection when it goes offline', async ({
+    device,
+  }) => {
+    const socketOpened = device.page.waitForEvent('websocket');
+    await device.launch();
+    const socket = await socketOpened;
+
+    await device.setOnline(false);
+
+    await expect.poll(() => socket.isClosed()).toBe(true);
+  });
+
   test('reaches the server again when back online', async ({
     createDevice,
     server,
