@@ -1,4 +1,5 @@
 import {
+  type FitBoundsOptions,
   latLngBounds,
   type LatLngBounds,
   type Layer,
@@ -26,7 +27,9 @@ import { PALETTES } from './palettes';
 const MAX_ZOOM = 18;
 
 /** The space between the outermost coordinate and the edge, in pixels. */
-const CAMERA_PADDING = 32;
+const CAMERA_PADDING = 28;
+/** The app's zoom buttons cover this much of the right edge. */
+const CONTROLS_WIDTH = 52;
 
 /** Applies the app's commands to a Leaflet map and reports what the user presses. */
 export class MapPage {
@@ -62,7 +65,10 @@ export class MapPage {
         coordinate: toCoordinate(latlng),
       }),
     );
-    this.map.on('resize', () => this.limitZoomOut());
+    this.map.on('resize', () => {
+      this.limitZoomOut();
+      this.revealSelection();
+    });
     this.limitZoomOut();
   }
 
@@ -124,7 +130,6 @@ export class MapPage {
   }
 
   private setCamera({ coordinates, maxZoom }: MapCamera) {
-    const { top = 0, bottom = 0 } = this.options?.insets ?? {};
     const bounds =
       coordinates.length > 0
         ? latLngBounds(coordinates.map(({ lat, lon }) => [lat, lon]))
@@ -133,10 +138,27 @@ export class MapPage {
     this.map.invalidateSize();
     this.map.fitBounds(bounds, {
       maxZoom,
-      paddingTopLeft: [CAMERA_PADDING, CAMERA_PADDING + top],
-      paddingBottomRight: [CAMERA_PADDING, CAMERA_PADDING + bottom],
-      animate: this.shouldAnimate(),
+      ...this.getViewOptions(),
     });
+  }
+
+  /** Keeps the selected marker in view when the app's panel for it resizes the map. */
+  private revealSelection() {
+    const marker = this.markerLayer.findSelectedMarker();
+    if (marker) {
+      this.map.panInside([marker.lat, marker.lon], this.getViewOptions());
+    }
+  }
+
+  /** Returns the padding that keeps a target clear of the app's own views. */
+  private getViewOptions(): FitBoundsOptions {
+    const { top = 0, bottom = 0 } = this.options?.insets ?? {};
+    const right = this.options?.isInteractive ? CONTROLS_WIDTH : 0;
+    return {
+      paddingTopLeft: [CAMERA_PADDING, CAMERA_PADDING + top],
+      paddingBottomRight: [CAMERA_PADDING + right, CAMERA_PADDING + bottom],
+      animate: this.shouldAnimate(),
+    };
   }
 
   /** Stops zooming out at the level that shows the whole archive. */

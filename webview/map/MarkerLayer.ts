@@ -44,6 +44,10 @@ export class MarkerLayer {
     this.redraw();
   }
 
+  findSelectedMarker(): MapMarker | undefined {
+    return this.markers.find(({ id }) => id === this.selectedId);
+  }
+
   private redraw() {
     const bounds = this.map.getBounds().pad(OVERSCAN_RATIO);
     const nearbyMarkers = this.markers.filter(({ lat, lon }) =>

@@ -4,7 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useServices } from '../../services';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
+import { Badge } from '../common';
 import { usePageCommand, useWebViewPage } from '../maps/useWebViewPage';
 import { useViewerGesture } from './useViewerGesture';
 import type { ViewerCommand, ViewerEvent, ViewerState } from './viewerMessages';
@@ -19,7 +20,7 @@ interface DocumentViewerProps {
 }
 
 /** A web view too old for the page's script reports nothing at all. */
-export const RENDER_TIMEOUT_MS = 60_000;
+const RENDER_TIMEOUT_MS = 60_000;
 
 /** A zoomable view of a PDF or an image. The app recognises the gestures; the page draws. */
 export function DocumentViewer({
@@ -101,6 +102,15 @@ export function DocumentViewer({
           style={StyleSheet.absoluteFill}
         />
       )}
+      {hasRendered && !state?.canZoomOut && (
+        <View style={styles.hint}>
+          <Badge
+            icon="pinch"
+            tone="info"
+            label={t('hazardMaps.viewer.zoomHint')}
+          />
+        </View>
+      )}
       {hasRendered && state && (
         <ViewerToolbar state={state} onCommand={sendCommand} />
       )}
@@ -110,5 +120,12 @@ export function DocumentViewer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hint: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    maxWidth: '90%',
+    pointerEvents: 'none',
+  },
   page: { flex: 1, pointerEvents: 'none' },
 });

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { HazardMap } from '../../api/hazardMaps';
 import { Card, InlineError, ProgressBar, Text } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { HazardMapIllustration } from './HazardMapIllustration';
 import type { HazardMapDownload } from './useHazardMapDownload';
 
 interface DownloadStatusProps {
   download: HazardMapDownload;
-  byteCount: number;
+  hazardMap: HazardMap;
   /** An earlier version is on the screen meanwhile. */
   isUpdate: boolean;
 }
 
 export function DownloadStatus({
   download,
-  byteCount,
+  hazardMap: { kind, sizeBytes },
   isUpdate,
 }: DownloadStatusProps) {
   const { t } = useTranslation();
@@ -38,19 +40,22 @@ export function DownloadStatus({
     ? t('hazardMaps.viewer.downloadingUpdate')
     : t('hazardMaps.viewer.downloading');
   return (
-    <Card style={styles.card}>
-      <View style={styles.texts}>
-        <Text weight="medium">{label}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {`${formatFileSize(download.progress * byteCount)} / ${formatFileSize(byteCount)}`}
-        </Text>
+    <Card isPadded={false}>
+      {!isUpdate && <HazardMapIllustration kind={kind} />}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text weight="medium">{label}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {`${formatFileSize(download.progress * sizeBytes)} / ${formatFileSize(sizeBytes)}`}
+          </Text>
+        </View>
+        <ProgressBar progress={download.progress} label={label} />
       </View>
-      <ProgressBar progress={download.progress} label={label} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  body: { gap: spacing.md, padding: spacing.lg },
   texts: { gap: 2 },
 });

@@ -13,9 +13,11 @@ const CONTOUR_PATHS = [
   'M60 132C110 146 120 140 160 116S262 54 370 92',
 ];
 const DEBRIS_FAN_PATH =
-  'M214 14c10 20 14 44 2 76 26 14 62 8 82-12-34-14-62-36-84-64z';
+  'M236 14c-4 22-22 40-24 58-2 22 84 30 94 4 8-22-44-34-70-62z';
 const DEBRIS_CORE_PATH =
-  'M214 14c8 14 13 28 13 44 12 3 22 0 29-7-16-10-30-22-42-37z';
+  'M236 14c-1 14-8 26-6 38 2 14 38 14 40 0 1-12-22-22-34-38z';
+const SEISMOGRAM_PATH =
+  'M120 58h52l4-3 4 6 4-7 4 8 4-9 4 10 4-8 4 6 4-7 4 8 4-9 4 11 5-26 5 42 5-54 5 62 5-66 5 64 5-54 5 44 5-40 5 34 5-28 5 24 5-20 5 16 5-14 5 11 5-9 5 7 5-5 5 3 5-2h30';
 const SHAKING_RADII = [150, 116, 84, 54, 26];
 
 /** A decorative, abstract banner. It is not a real map, so it marks no real place as safe. */
@@ -56,10 +58,10 @@ export function HazardMapIllustration({ kind }: { kind: HazardMapKind }) {
               <Circle key={radius} cx={262} cy={58} r={radius} />
             ))}
             <Path
-              d="M176 58h48l8-14 10 30 12-48 14 62 10-42 8 18 6-6h68"
+              d={SEISMOGRAM_PATH}
               fill="none"
               stroke={colors[tone]}
-              strokeWidth={2.5}
+              strokeWidth={2}
               strokeLinejoin="round"
               strokeLinecap="round"
             />

@@ -54,7 +54,7 @@ export function HazardMapViewerScreen({
   const downloadStatus = missingMap && (
     <DownloadStatus
       download={download}
-      byteCount={missingMap.sizeBytes}
+      hazardMap={missingMap}
       isUpdate={saved !== undefined}
     />
   );

@@ -136,9 +136,10 @@ function ShelterDetail({
       {isWelfareOnly(shelter) && (
         <Notice icon="accessible" message={t('shelters.detail.welfareNote')} />
       )}
-      {shelter.type === 'base' && (
-        <Notice icon="apartment" message={t('shelters.detail.baseNote')} />
-      )}
+      {shelter.type === 'base' &&
+        !shelter.designations.includes('residentialShelter') && (
+          <Notice icon="apartment" message={t('shelters.detail.baseNote')} />
+        )}
       <HazardSuitability hazards={shelter.hazards} />
       <ShelterFacts shelter={shelter} />
       {directionsDialog}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider, useRefreshControl } from '../../components/common';
@@ -53,7 +53,7 @@ export function ShelterList({
           <Divider />
         </>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
     />
@@ -61,5 +61,6 @@ export function ShelterList({
 }
 
 const styles = StyleSheet.create({
+  empty: { padding: spacing.lg },
   notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState } from '../../components/common';
+import { Button, EmptyState, SkeletonCards } from '../../components/common';
 import type { SheltersResult } from '../../queries/shelters';
 import type { ShelterFilters } from '../../shelters/shelterFilters';
 
@@ -19,6 +19,14 @@ export function ShelterListEmptyState({
 
   if (query.shelters.length === 0) {
     return <EmptyState icon="night-shelter" title={t('shelters.empty.none')} />;
+  }
+
+  if (
+    filters.isOpenOnly &&
+    query.freshness !== 'current' &&
+    query.isRefreshing
+  ) {
+    return <SkeletonCards count={2} />;
   }
 
   // Without current data, an empty result does not mean that nothing is open.
