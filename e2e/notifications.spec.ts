@@ -12,6 +12,8 @@ import {
 
 const TITLE_JA = '熊が出没しています';
 const BODY_JA = '小学校の近くで熊が目撃されました。外出を控えてください。';
+const TITLE_VI = 'Có gấu xuất hiện';
+const BODY_VI = 'Có gấu gần trường tiểu học. Hãy hạn chế ra ngoài.';
 const districtIds = townConfig.districts.slice(0, 1).map(({ id }) => id);
 
 /** Launches the app and waits until it has connected and read the notification list. */
@@ -48,6 +50,59 @@ async function getNotifiedTitles(device: Device): Promise<string[]> {
   const { notifications } = await device.getActivity();
   return notifications.map(notification => notification.title);
 }
+
+/** Publishes an emergency with a Vietnamese translation through the staff screens. */
+async function publishThroughEditor({ page, t }: Device) {
+  const translation = { languageName: 'Tiếng Việt' };
+  await page.getByRole('button', { name: t('staff.broadcasts.new') }).click();
+  await page.getByRole('radio', { name: 'Emergency' }).click();
+  await page.getByLabel(t('staff.editor.titleJa')).fill(TITLE_JA);
+  await page.getByLabel(t('staff.editor.bodyJa')).fill(BODY_JA);
+  await page.getByRole('radio', { name: translation.languageName }).click();
+  await page
+    .getByLabel(t('staff.translations.titleField', translation))
+    .fill(TITLE_VI);
+  await page
+    .getByLabel(t('staff.translations.bodyField', translation))
+    .fill(BODY_VI);
+  await expect(
+    page.getByRole('checkbox', { name: t('staff.editor.sendPush') }),
+  ).toBeChecked();
+  await page.getByRole('button', { name: t('staff.editor.review') }).click();
+  await page.getByRole('button', { name: t('staff.review.publish') }).click();
+}
+
+test('acceptance check 11: a published emergency notifies a resident, and a tap opens it', async ({
+  createDevice,
+}) => {
+  const resident = await createDevice({ language: 'vi' });
+  await launchAndSync(resident);
+  const staff = await createDevice({ notificationPermission: 'denied' });
+  await staff.signInAsStaff('editor');
+
+  await publishThroughEditor(staff);
+  await resident.getNotificationBanner(TITLE_VI).click();
+
+  await expect(
+    resident.page.getByRole('heading', { name: TITLE_VI }),
+  ).toBeVisible();
+  await expect(
+    resident.page.getByRole('button', { name: resident.t('broadcasts.share') }),
+  ).toBeVisible();
+  expect((await resident.getActivity()).notifications).toMatchObject([
+    {
+      title: TITLE_VI,
+      body: BODY_VI,
+      payload: { type: 'broadcast', category: 'emergency' },
+    },
+  ]);
+  // The staff member's own device is connected too.
+  await expect(
+    staff.page
+      .getByText('Sent to 2 connected phones')
+      .filter({ visible: true }),
+  ).toBeVisible();
+});
 
 test('a device that was offline during a publish is notified exactly once', async ({
   device,
