@@ -219,6 +219,26 @@ test.describe('hazard maps', () => {
     });
   });
 
+  test('a slow upload shows its progress', async ({ device }) => {
+    const { page } = device;
+    const session = await page.context().newCDPSession(page);
+    await session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: 50_000,
+    });
+
+    await publishLandslideMap(
+      device,
+      getSeedFilePath('hazard-map-landslide.pdf'),
+    );
+
+    await expect(
+      page.getByRole('progressbar', { name: /Uploading [1-9]\d?%/ }),
+    ).toBeVisible();
+  });
+
   test('a file that is only named like a PDF is refused', async ({
     device,
   }) => {

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { buildHazardMap } from '../../../../test/factories/hazardMaps';
+import { buildHazardMap } from '../../../../test/factories/shelters';
 import { buildPickedDocument } from '../../../../test/fakes';
 import {
   getApiUrl,

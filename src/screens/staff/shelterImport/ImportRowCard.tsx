@@ -66,12 +66,13 @@ export function ImportRowCard({ row }: { row: Schemas['ShelterImportRow'] }) {
             .join('\n')}
         </Text>
       )}
-      {problems.length > 0 && (
+      {problems.map((problem, index) => (
         <Notice
+          key={index}
           tone={action === 'skip' ? 'emergency' : 'caution'}
-          message={problems.map(getProblemMessage).join('\n')}
+          message={getProblemMessage(problem)}
         />
-      )}
+      ))}
     </Card>
   );
 }

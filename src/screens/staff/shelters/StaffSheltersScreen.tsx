@@ -7,6 +7,7 @@ import {
   Chip,
   ChipGroup,
   EmptyState,
+  Icon,
   IconButton,
   QueryStatus,
   Screen,
@@ -78,6 +79,11 @@ export function StaffSheltersScreen({
         onChangeText={setSearchText}
         autoCorrect={false}
         returnKeyType="search"
+        trailing={
+          <View style={styles.searchIcon}>
+            <Icon name="search" />
+          </View>
+        }
       />
       <ChipGroup label={t('shelters.filter.label')}>
         <Chip
@@ -175,4 +181,5 @@ export function StaffSheltersScreen({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  searchIcon: { paddingHorizontal: spacing.md },
 });
