@@ -46,7 +46,7 @@ func TestIssueOrder_PushesLevelDistrictsAndActionAsAnAlarm(t *testing.T) {
 	assert.Equal(t, push.PriorityAlarm, notification.Priority)
 	assert.Len(t, notification.Texts, 10)
 	assert.Equal(t, "Level 4: evacuate now (landslide)", notification.GetText(language.English).Title)
-	assert.Regexp(t, `^Honmachi, Narato\nEveryone .* must leave now\.$`, notification.GetText(language.English).Body)
+	assert.Regexp(t, `^Honmachi, Narato\. Everyone .* must leave now\.$`, notification.GetText(language.English).Body)
 }
 
 func TestIssueOrder_OpensOnlyTheChosenShelters(t *testing.T) {

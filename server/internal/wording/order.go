@@ -100,10 +100,10 @@ func (i Issuance) renderBroadcast(r renderer) broadcast.Text {
 func (i Issuance) renderNotification(r renderer) broadcast.Text {
 	return broadcast.Text{
 		Title: i.renderTitle(r),
-		Body: joinLines(
-			r.formatDistricts(i.Order.DistrictIDs),
-			r.messages[getActionKey(i.Order.Hazard, i.Order.Level)],
-		),
+		Body: r.format("order.notification", values{
+			"districts": r.formatDistricts(i.Order.DistrictIDs),
+			"action":    r.messages[getActionKey(i.Order.Hazard, i.Order.Level)],
+		}),
 	}
 }
 

@@ -51,7 +51,7 @@ func TestRenderOrder_NotificationHoldsLevelDistrictsAndAction(t *testing.T) {
 
 	assert.Equal(t, broadcast.Text{
 		Title: "Cấp 4: sơ tán ngay (lũ lụt)",
-		Body:  "Honmachi, Narato\nTất cả những ai ở gần sông, vùng trũng hoặc nơi có thể bị ngập phải sơ tán ngay.",
+		Body:  "Honmachi, Narato. Tất cả những ai ở gần sông, vùng trũng hoặc nơi có thể bị ngập phải sơ tán ngay.",
 	}, notification)
 }
 
@@ -121,7 +121,7 @@ func TestRenderOrder_WholeTownIsSpelledOutOnlyInTheBroadcast(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Contains(t, texts.Broadcasts[language.English].Body, "Whole town (Kitaasahinata000, Kitaasahinata001)")
-	assert.Regexp(t, `^Whole town\n`, texts.Notifications[language.English].Body)
+	assert.Regexp(t, `^Whole town\. `, texts.Notifications[language.English].Body)
 }
 
 func TestRenderOrder_UsesTheJapaneseNameOfAnUntranslatedShelter(t *testing.T) {

@@ -41,6 +41,7 @@ func buildSchema() map[string]placeholderRule {
 		"order.lowered":              requirePlaceholders("level", "levelName"),
 		"order.loweredTitle":         {required: []string{"level", "hazard"}, optional: []string{"levelName"}},
 		"order.loweredOpening":       requirePlaceholders("level"),
+		"order.notification":         requirePlaceholders("districts", "action"),
 		"order.summary":              requirePlaceholders("level", "levelName", "hazard", "districts"),
 		"order.openShelters":         requirePlaceholders("shelters"),
 		"order.openSheltersAtLevel5": requirePlaceholders("shelters"),
