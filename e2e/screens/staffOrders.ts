@@ -82,7 +82,7 @@ const states: ScreenState[] = [
   {
     name: 'console-orders',
     arrange: arrangeOrderRoute('StaffConsole'),
-    getReadyElement: findText('staffOrders.active.openBroadcast'),
+    getReadyElement: findText('staffOrders.active.change'),
   },
   {
     name: 'console-empty',

@@ -27,6 +27,7 @@ import {
   isOutcomeUnknown,
   isReviewOutdated,
 } from './commandFailure';
+import { SendCommandButton } from './SendCommandButton';
 import { SendFailureNotice } from './SendFailureNotice';
 
 /** Shows the server's text for an order action, and sends the action. */
@@ -109,8 +110,6 @@ export function StaffOrderReviewScreen({
   }
 
   const { broadcasts, notifications, revision } = previewQuery.data;
-  const level = command.kind === 'lift' ? undefined : command.input.level;
-  const isRetry = sendError !== null && isOutcomeUnknown(sendError);
   return (
     <Screen
       title={title}
@@ -118,14 +117,9 @@ export function StaffOrderReviewScreen({
       footer={
         <>
           {!isLargeText && <CommandEffects command={command} />}
-          <Button
-            variant={effect === 'ended' ? 'primary' : 'danger'}
-            icon={isRetry ? 'refresh' : 'send'}
-            label={
-              isRetry
-                ? t('common.retry')
-                : t(`staffOrders.review.submit.${effect}`, { level })
-            }
+          <SendCommandButton
+            command={command}
+            isRetry={sendError !== null && isOutcomeUnknown(sendError)}
             isBusy={sendMutation.isPending || sendMutation.isSuccess}
             onPress={() => void sendCommand(revision)}
           />

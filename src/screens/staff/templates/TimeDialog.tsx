@@ -16,14 +16,19 @@ interface TimeDialogProps {
   onCancel: () => void;
 }
 
+const MINUTE_STEP = 5;
+
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
   value: hour,
   label: String(hour),
 }));
-const MINUTE_OPTIONS = [0, 10, 15, 20, 30, 40, 45, 50].map(minute => ({
-  value: minute,
-  label: String(minute).padStart(2, '0'),
-}));
+const MINUTE_OPTIONS = Array.from(
+  { length: minutesInHour / MINUTE_STEP },
+  (_, index) => ({
+    value: index * MINUTE_STEP,
+    label: String(index * MINUTE_STEP).padStart(2, '0'),
+  }),
+);
 
 export function TimeDialog({
   minuteOfDay,
