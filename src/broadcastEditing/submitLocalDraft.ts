@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { toApiError } from '../api/errors';
+import { type ApiError, toApiError } from '../api/errors';
 import {
   createBroadcast,
   fetchStaffBroadcast,
@@ -44,12 +44,22 @@ export async function submitLocalDraft(
     deleteLocalDraft(draft.id);
     return { outcome: 'saved', broadcast };
   } catch (error) {
-    const conflict = await findConflict(draft, toApiError(error).code);
+    const apiError = toApiError(error);
+    if (!isOutcomeUnknown(apiError)) {
+      // A refused attempt saved nothing, so only the earlier ones stay unconfirmed.
+      storeLocalDraft(draft);
+    }
+    const conflict = await findConflict(draft, apiError.code);
     if (conflict) {
       return conflict;
     }
     throw error;
   }
+}
+
+/** Returns whether a request that failed with `error` may have taken effect. */
+export function isOutcomeUnknown({ status }: ApiError): boolean {
+  return status === null || status >= 500;
 }
 
 function addUnconfirmedAttempt(
@@ -106,7 +116,7 @@ async function findConflict(
  */
 async function findCreatedBroadcast(
   draft: LocalDraft,
-): Promise<SubmitConflict | null> {
+): Promise<SubmitConflict> {
   for (const attempt of draft.unconfirmedAttempts) {
     try {
       const { id } = await sendAttempt(draft, attempt);
@@ -122,5 +132,5 @@ async function findCreatedBroadcast(
       }
     }
   }
-  return null;
+  return { outcome: 'uneditable' };
 }

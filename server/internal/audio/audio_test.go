@@ -5,6 +5,7 @@ import (
 	"io"
 	"math/rand/v2"
 	"os"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -59,7 +60,9 @@ func TestInspect_RejectsOtherContent(t *testing.T) {
 		"noise after an ID3 tag": append([]byte("ID3\x04\x00\x00\x00\x00\x00\x00"), noise...),
 		"ID3 tag beyond the end": []byte("ID3\x04\x00\x00\x7f\x7f\x7f\x7f"),
 		"truncated M4A":          m4a[:len(m4a)/2],
-		"MP4 video":              bytes.Replace(m4a, []byte("soun"), []byte("vide"), 1),
+		"M4A box of size zero": slices.Concat(m4a[:bytes.Index(m4a, []byte("trak"))-4],
+			[]byte("\x00\x00\x00\x01trak"), make([]byte, 8), m4a[bytes.Index(m4a, []byte("trak"))+12:]),
+		"MP4 video": bytes.Replace(m4a, []byte("soun"), []byte("vide"), 1),
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := inspect(content)

@@ -1,61 +1,22 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-
 import type { Schemas } from '../../../api/types';
-import {
-  Card,
-  CategoryBadge,
-  ChipSelect,
-  Text,
-} from '../../../components/common';
-import { getBroadcastText } from '../../../i18n/broadcastText';
-import {
-  type Language,
-  languages,
-  nativeLanguageNames,
-} from '../../../i18n/languages';
-import { spacing } from '../../../theme';
+import { LanguageTexts } from '../../../components/staff/LanguageTexts';
 
-/** Shows a broadcast as residents read it, in each language that it has. */
-export function BroadcastPreview({
-  content,
-}: {
+interface BroadcastPreviewProps {
   content: Schemas['BroadcastContent'];
-}) {
-  const { t } = useTranslation();
-  const [selectedLanguage, setSelectedLanguage] = useState<Language>('ja');
-  const text = getBroadcastText(content, selectedLanguage);
-  const availableLanguages = languages.filter(
-    language => language === 'ja' || language in content.translations,
-  );
-
-  return (
-    <>
-      {availableLanguages.length > 1 && (
-        <ChipSelect
-          isScrollable
-          label={t('staff.review.language')}
-          options={availableLanguages.map(language => ({
-            value: language,
-            language,
-            label: nativeLanguageNames[language],
-          }))}
-          value={text.language}
-          onChange={setSelectedLanguage}
-        />
-      )}
-      <Card style={styles.card}>
-        <CategoryBadge category={content.category} />
-        <Text variant="heading" language={text.language}>
-          {text.title}
-        </Text>
-        <Text variant="reading" language={text.language}>
-          {text.body}
-        </Text>
-      </Card>
-    </>
-  );
+  /** Also shows the notification, which has the same text. */
+  isPushed?: boolean;
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });
+export function BroadcastPreview({
+  content: { titleJa, bodyJa, translations },
+  isPushed = false,
+}: BroadcastPreviewProps) {
+  const texts = { ...translations, ja: { title: titleJa, body: bodyJa } };
+
+  return (
+    <LanguageTexts
+      broadcasts={texts}
+      notifications={isPushed ? texts : undefined}
+    />
+  );
+}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StaffBroadcast } from '../../../api/staffBroadcasts';
 import {
   Card,
+  CategoryBadge,
   Notice,
   Screen,
   SkeletonCards,
@@ -61,6 +62,7 @@ function StatusCard({ broadcast }: { broadcast: StaffBroadcast }) {
   return (
     <Card style={styles.card}>
       <View style={styles.statusRow}>
+        <CategoryBadge category={broadcast.category} />
         <StatusBadge status={status} />
         <Text variant="secondary" color="textSecondary">
           {formatDateTime(airedAt ?? updatedAt)}

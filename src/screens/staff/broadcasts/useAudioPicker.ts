@@ -1,36 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_AUDIO_BYTES } from '../../../broadcastEditing/audioUploadStore';
-import { type PickedDocument, useServices } from '../../../services';
+import { usePickDocument } from '../../../hooks/usePickDocument';
+import type { PickedDocument } from '../../../services';
 
 /** Opens the document picker, and passes on a file that the server could accept. */
 export function useAudioPicker(onPick: (document: PickedDocument) => void) {
   const { t } = useTranslation();
-  const { documentPicker } = useServices();
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  const pickAudio = async () => {
-    const document = await documentPicker.pickDocument('audio');
-    if (!document) {
-      return;
-    }
-    if ((document.sizeBytes ?? 0) > MAX_AUDIO_BYTES) {
-      setErrorMessage(t('staff.audio.tooLarge'));
-    } else if (!isAudio(document)) {
-      setErrorMessage(t('staff.audio.unsupported'));
-    } else {
-      setErrorMessage(undefined);
-      onPick(document);
-    }
-  };
+  const { document, isTooLarge, pickDocument } = usePickDocument(
+    'audio',
+    MAX_AUDIO_BYTES,
+    picked => isAudio(picked) && onPick(picked),
+  );
+  const formatError =
+    document && !isAudio(document) ? t('staff.audio.unsupported') : undefined;
 
   return {
-    errorMessage,
-    pickAudio: () =>
-      void pickAudio().catch(() =>
-        setErrorMessage(t('common.errors.unexpected')),
-      ),
+    errorMessage: isTooLarge ? t('staff.audio.tooLarge') : formatError,
+    pickAudio: () => void pickDocument(),
   };
 }
 

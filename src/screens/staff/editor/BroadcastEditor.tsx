@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   type FormValues,
@@ -23,6 +24,7 @@ import {
   Screen,
 } from '../../../components/common';
 import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
+import { spacing } from '../../../theme';
 import { AudioField } from './AudioField';
 import { CategoryField } from './CategoryField';
 import { PushField } from './PushField';
@@ -50,7 +52,8 @@ export function BroadcastEditor({
   const isPublished = draft.base?.isPublished ?? false;
   const hasErrors = Object.keys(form.formState.errors).length > 0;
 
-  const submitAsDraft = (values: FormValues) =>
+  const submitAsDraft = (values: FormValues) => {
+    Keyboard.dismiss();
     saveDraft.mutate(
       { ...draft, values },
       {
@@ -61,8 +64,10 @@ export function BroadcastEditor({
         },
       },
     );
+  };
 
   const openReview = (values: FormValues) => {
+    Keyboard.dismiss();
     storeLocalDraft({ ...draft, values });
     navigation.navigate('StaffBroadcastReview', { localDraftId: draft.id });
   };
@@ -92,42 +97,50 @@ export function BroadcastEditor({
       }
     >
       <FormProvider {...form}>
-        {isRestored && <RestoredDraftNotice draft={draft} />}
-        {isPublished && <Notice message={t('staff.editor.correctionNote')} />}
-        {isNew && (
-          <ListGroup>
-            <ListRow
-              icon="auto-awesome"
-              title={t('staff.editor.templates')}
-              subtitle={t('staff.editor.templatesHint')}
-              onPress={() => navigation.navigate('StaffTemplates')}
-            />
-          </ListGroup>
-        )}
-        <CategoryField />
-        <FormTextField
-          control={form.control}
-          name="titleJa"
-          language="ja"
-          label={t('staff.editor.titleJa')}
-          maxCharacterCount={MAX_TITLE_LENGTH}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('bodyJa')}
-        />
-        <FormTextField
-          multiline
-          control={form.control}
-          name="bodyJa"
-          language="ja"
-          label={t('staff.editor.bodyJa')}
-          maxCharacterCount={MAX_BODY_LENGTH}
-        />
-        {!isPublished && <PushField />}
-        <AudioField draft={draft} />
-        <TranslationsSection />
+        {/* Text typed during a save would be lost when the editor closes. */}
+        <View style={[styles.fields, saveDraft.isPending && styles.locked]}>
+          {isRestored && <RestoredDraftNotice draft={draft} />}
+          {isPublished && <Notice message={t('staff.editor.correctionNote')} />}
+          {isNew && (
+            <ListGroup>
+              <ListRow
+                icon="auto-awesome"
+                title={t('staff.editor.templates')}
+                subtitle={t('staff.editor.templatesHint')}
+                onPress={() => navigation.navigate('StaffTemplates')}
+              />
+            </ListGroup>
+          )}
+          <CategoryField />
+          <FormTextField
+            control={form.control}
+            name="titleJa"
+            language="ja"
+            label={t('staff.editor.titleJa')}
+            maxCharacterCount={MAX_TITLE_LENGTH}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('bodyJa')}
+          />
+          <FormTextField
+            multiline
+            control={form.control}
+            name="bodyJa"
+            language="ja"
+            label={t('staff.editor.bodyJa')}
+            maxCharacterCount={MAX_BODY_LENGTH}
+          />
+          {!isPublished && <PushField />}
+          <AudioField draft={draft} />
+          <TranslationsSection />
+        </View>
       </FormProvider>
       <SubmitProblemDialog draft={draft} submission={saveDraft} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  locked: { pointerEvents: 'none' },
+});

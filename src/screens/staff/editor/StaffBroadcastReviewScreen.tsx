@@ -43,13 +43,14 @@ function Review({ draft }: { draft: LocalDraft }) {
   const audio = useAudioUploadStore(state => state.selections[draft.id]);
   const { values, base } = draft;
   const isCorrection = base?.isPublished ?? false;
+  const isPushed = values.sendPush && !isCorrection;
 
   return (
     <Screen
       title={t('staff.editor.review')}
       footer={
         <>
-          <PushSummary isPushed={values.sendPush && !isCorrection} />
+          <PushSummary isPushed={isPushed} />
           <Button
             icon="send"
             variant={values.category === 'emergency' ? 'danger' : 'primary'}
@@ -65,8 +66,16 @@ function Review({ draft }: { draft: LocalDraft }) {
       }
     >
       <CoverageNotice draft={draft} />
-      <BroadcastPreview content={toBroadcastContent(values)} />
+      <BroadcastPreview
+        content={toBroadcastContent(values)}
+        isPushed={isPushed}
+      />
       <ListGroup>
+        <ListRow
+          icon="label-outline"
+          title={t('broadcasts.categoryFilter')}
+          value={t(`common.categories.${values.category}`)}
+        />
         {audio ? (
           <ListRow
             icon="audio-file"

@@ -8,7 +8,10 @@ import {
   type LocalDraft,
   rebaseLocalDraft,
 } from '../../../broadcastEditing/localDraftStore';
-import type { SubmitConflict } from '../../../broadcastEditing/submitLocalDraft';
+import {
+  isOutcomeUnknown,
+  type SubmitConflict,
+} from '../../../broadcastEditing/submitLocalDraft';
 import {
   Button,
   ConfirmDialog,
@@ -41,13 +44,14 @@ export function SubmitProblemDialog({
   if (!apiError || apiError.status === 401) {
     return null;
   }
-  const isUnconfirmed = apiError.status === null || apiError.status >= 500;
   return (
     <ConfirmDialog
       isVisible
       title={getErrorMessage(apiError)}
       message={t(
-        isUnconfirmed ? 'staff.problem.unconfirmed' : 'staff.problem.notSaved',
+        isOutcomeUnknown(apiError)
+          ? 'staff.problem.unconfirmed'
+          : 'staff.problem.notSaved',
       )}
       confirmLabel={t('common.retry')}
       cancelLabel={t('common.close')}

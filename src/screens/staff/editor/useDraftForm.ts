@@ -38,10 +38,10 @@ export function useDraftForm(createDraft: () => LocalDraft) {
             ...refreshLocalDraft(initialDraft),
             values: formValuesSchema.parse(values),
           };
-          if (hasText(values) || changedDraft.base) {
-            storeLocalDraft(changedDraft);
-          } else {
+          if (isBlank(changedDraft)) {
             deleteLocalDraft(changedDraft.id);
+          } else {
+            storeLocalDraft(changedDraft);
           }
         },
       }),
@@ -49,4 +49,8 @@ export function useDraftForm(createDraft: () => LocalDraft) {
   );
 
   return { form, draft };
+}
+
+function isBlank({ values, base, unconfirmedAttempts }: LocalDraft): boolean {
+  return !hasText(values) && base === null && unconfirmedAttempts.length === 0;
 }
