@@ -45,7 +45,7 @@ func readDelimited(content []byte, options Options) (Table, error) {
 
 // decodeText decodes content in the supported encoding that chardet ranks highest. Its overall
 // best guess is not used, because that is a Western encoding for most short Shift_JIS files.
-// Text with an undecodable byte is refused, so a wrong guess cannot save a garbled name.
+// Text with an undecodable byte is refused, which is how a wrong guess almost always ends.
 func decodeText(content []byte) (string, error) {
 	guesses, err := chardet.NewTextDetector().DetectAll(content)
 	if err != nil {

@@ -1,18 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { toApiError } from '../../../api/errors';
 import type { Shelter } from '../../../api/shelters';
 import type { Schemas } from '../../../api/types';
-import {
-  Button,
-  FieldError,
-  Screen,
-  showToast,
-} from '../../../components/common';
+import { Button, Notice, Screen, showToast } from '../../../components/common';
 import { DiscardChangesGuard } from '../../../components/staff/DiscardChangesGuard';
 import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
 import { getErrorMessage } from '../../../i18n/errorMessages';
@@ -37,13 +33,14 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveShelter = useSaveShelter(shelter);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isFinished, setIsFinished] = useState(false);
   const form = useForm({
     resolver: zodResolver(shelterFormSchema),
     defaultValues: toFormValues(shelter),
   });
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
 
   // In an effect, so that DiscardChangesGuard has been released first.
   useEffect(() => {
@@ -60,13 +57,13 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
       setIsFinished(true);
     } catch (error) {
       const apiError = toApiError(error);
-      if (
-        apiError.code === 'version_conflict' &&
-        (await mergeLatestVersion())
-      ) {
-        setErrorMessage(t('staffShelters.editor.merged'));
-      } else if (!applyFieldErrors(error, form.setError)) {
-        setErrorMessage(getErrorMessage(apiError));
+      const isMerged =
+        apiError.code === 'version_conflict' && (await mergeLatestVersion());
+      setErrorMessage(
+        isMerged ? t('staffShelters.editor.merged') : getErrorMessage(apiError),
+      );
+      if (!applyFieldErrors(error, form.setError)) {
+        scrollViewRef.current?.scrollTo({ y: 0, animated: false });
       }
     }
   }
@@ -89,23 +86,16 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
           ? t('staffShelters.editor.editTitle')
           : t('staffShelters.editor.addTitle')
       }
+      scrollViewRef={scrollViewRef}
       footer={
-        <>
-          <FieldError
-            message={
-              Object.keys(errors).length > 0
-                ? t('common.errors.invalid')
-                : errorMessage
-            }
-          />
-          <Button
-            label={t('common.save')}
-            isBusy={isSubmitting}
-            onPress={form.handleSubmit(saveInput)}
-          />
-        </>
+        <Button
+          label={t('common.save')}
+          isBusy={isSubmitting}
+          onPress={() => form.handleSubmit(saveInput)()}
+        />
       }
     >
+      {errorMessage && <Notice isAlert tone="caution" message={errorMessage} />}
       <NameFields form={form} />
       <LocationFields form={form} />
       <UsageFields form={form} />
