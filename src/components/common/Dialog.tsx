@@ -58,7 +58,6 @@ export function Dialog({
           ]}
         >
           <ScrollView
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -89,6 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     ...shadows.raised,
   },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
 });

@@ -66,7 +66,6 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={contentStyle}

@@ -60,7 +60,6 @@ export function BroadcastArticle({ broadcast, query }: BroadcastArticleProps) {
 
   return (
     <ScrollView
-      tabIndex={0}
       refreshControl={refreshControl}
       scrollEventThrottle={50}
       onScroll={onScroll}

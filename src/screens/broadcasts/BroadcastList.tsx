@@ -65,7 +65,6 @@ export function BroadcastList({
 
   return (
     <SectionList
-      tabIndex={0}
       sections={groupByDay(list.broadcasts)}
       keyExtractor={broadcast => broadcast.id}
       stickySectionHeadersEnabled={false}
