@@ -8,6 +8,7 @@ import {
   usePublicQuery,
 } from './publicQuery';
 import {
+  forgetWithdrawal,
   recordWithdrawal,
   useWithdrawnBroadcastIds,
 } from './withdrawnBroadcasts';
@@ -24,7 +25,7 @@ export function useBroadcast(broadcastId: string): BroadcastResult {
   const detail = usePublicQuery(
     createPublicQuery<Broadcast>(
       [...onDemandBroadcastsKey, 'detail', broadcastId],
-      previous => fetchBroadcastOrRecordWithdrawal(broadcastId, previous),
+      previous => fetchBroadcastAndSyncWithdrawal(broadcastId, previous),
     ),
   );
   const recent = useRecentBroadcasts();
@@ -52,12 +53,16 @@ export function useBroadcast(broadcastId: string): BroadcastResult {
   };
 }
 
-async function fetchBroadcastOrRecordWithdrawal(
+async function fetchBroadcastAndSyncWithdrawal(
   broadcastId: string,
   previous?: Snapshot<Broadcast>,
 ) {
   try {
-    return await fetchBroadcast(broadcastId, previous);
+    const snapshot = await fetchBroadcast(broadcastId, previous);
+    if (!snapshot.isServerStale) {
+      forgetWithdrawal(broadcastId);
+    }
+    return snapshot;
   } catch (error) {
     if (toApiError(error).code === WITHDRAWN_CODE) {
       recordWithdrawal(broadcastId);

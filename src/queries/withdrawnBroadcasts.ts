@@ -45,6 +45,15 @@ export function recordWithdrawal(broadcastId: string): void {
   removeHeardMarks([broadcastId]);
 }
 
+/** Undoes a withdrawal: retracting an order can republish the one before it. */
+export function forgetWithdrawal(broadcastId: string): void {
+  const withdrawnIds = getWithdrawnBroadcastIds();
+  if (withdrawnIds.includes(broadcastId)) {
+    const items = withdrawnIds.filter(id => id !== broadcastId);
+    queryClient.setQueryData(queryKey, createSnapshot({ items }));
+  }
+}
+
 /** Observes the cached ids, which each refresh of the recent broadcasts updates. */
 export function useWithdrawnBroadcastIds(): ReadonlySet<string> {
   const { data: snapshot } = useQuery({
