@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/sync/errgroup"
 
 	"machikoe/server/internal/app"
 	"machikoe/server/internal/config"
@@ -36,10 +37,26 @@ func serve(ctx context.Context) error {
 	}
 	defer application.Close()
 
+	return listenAndServe(ctx, application, settings)
+}
+
+func listenAndServe(ctx context.Context, application *app.App, settings config.Config) error {
 	listener, err := net.Listen("tcp", settings.ListenAddress)
 	if err != nil {
 		return fmt.Errorf("bind LISTEN_ADDRESS: %w", err)
 	}
+	defer listener.Close()
+
+	group, ctx := errgroup.WithContext(ctx)
+	if settings.MetricsAddress != "" {
+		metricsListener, err := net.Listen("tcp", settings.MetricsAddress)
+		if err != nil {
+			return fmt.Errorf("bind METRICS_ADDRESS: %w", err)
+		}
+		slog.Info("serving metrics", "metrics_address", metricsListener.Addr().String())
+		group.Go(func() error { return application.ServeMetrics(ctx, metricsListener) })
+	}
 	slog.Info("listening", "address", listener.Addr().String())
-	return application.Serve(ctx, listener)
+	group.Go(func() error { return application.Serve(ctx, listener) })
+	return group.Wait()
 }

@@ -17,6 +17,7 @@ import (
 	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi"
 	"machikoe/server/internal/jobs"
+	"machikoe/server/internal/metrics"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/push"
 	"machikoe/server/internal/responsecache"
@@ -66,6 +67,7 @@ func New(options Options) (*App, error) {
 		return nil, err
 	}
 	delivery := addLiveDelivery(server, options.Config)
+	addStateMetrics(server)
 
 	handler, err := server.NewHandler()
 	if err != nil {
@@ -85,7 +87,8 @@ func newServer(options Options, townConfig town.Config, catalog *wording.Catalog
 	changes := &change.Bus{}
 	changes.OnLocalChange(func(...change.Resource) { cache.Invalidate() })
 
-	outbox := push.NewOutbox(db, options.PushSender, now)
+	registry := metrics.NewRegistry()
+	outbox := push.NewOutbox(db, registry.ObserveSender(options.PushSender), now)
 	broadcasts := &broadcast.Service{DB: db, Changes: changes, Outbox: outbox, Files: files, Now: now}
 	shelters := &shelter.Service{Town: townConfig, Changes: changes, Now: now}
 	orders := &evacuation.Service{
@@ -98,6 +101,7 @@ func newServer(options Options, townConfig town.Config, catalog *wording.Catalog
 		Cache:          cache,
 		Changes:        changes,
 		Files:          files,
+		Metrics:        registry,
 		Outbox:         outbox,
 		Town:           townConfig,
 		TrustedProxies: options.Config.TrustedProxies,

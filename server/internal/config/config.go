@@ -15,15 +15,19 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-const minJWTSecretBytes = 32
+const (
+	minJWTSecretBytes = 32
+	// metricsDisabled is the METRICS_ADDRESS that disables the listener.
+	metricsDisabled = "off"
+)
 
 // Config holds every setting of `machikoe serve`.
 type Config struct {
 	DatabaseURL   string `env:"DATABASE_URL,notEmpty"`
 	RedisURL      string `env:"REDIS_URL,notEmpty"`
 	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
-	// MetricsAddress is the non-public Prometheus listener; empty disables it.
-	MetricsAddress   string `env:"METRICS_ADDRESS"`
+	// MetricsAddress is the non-public Prometheus listener, or empty if it is disabled.
+	MetricsAddress   string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
 	TownDirectory    string `env:"TOWN_DIRECTORY,notEmpty"`
 	StorageDirectory string `env:"STORAGE_DIRECTORY,notEmpty"`
 	JWTSecret        string `env:"JWT_SECRET,notEmpty"`
@@ -48,6 +52,10 @@ func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
 		return Config{}, fmt.Errorf("invalid configuration: %w", err)
+	}
+
+	if config.MetricsAddress == metricsDisabled {
+		config.MetricsAddress = ""
 	}
 
 	// These are parsed here because env's own errors name the field, not the variable.

@@ -26,6 +26,17 @@ func TestLoad_ListensOnLoopbackByDefault(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, "127.0.0.1:8080", loaded.ListenAddress)
+	assert.Equal(t, "127.0.0.1:9464", loaded.MetricsAddress)
+}
+
+func TestLoad_DisablesMetricsWithOff(t *testing.T) {
+	environment := newEnvironment()
+	environment["METRICS_ADDRESS"] = "off"
+
+	loaded, err := config.Load(environment)
+
+	require.NoError(t, err)
+	assert.Empty(t, loaded.MetricsAddress)
 }
 
 func TestLoad_NamesInvalidVariable(t *testing.T) {

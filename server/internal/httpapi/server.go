@@ -14,6 +14,7 @@ import (
 	"machikoe/server/internal/hazardmap"
 	"machikoe/server/internal/httpapi/api"
 	"machikoe/server/internal/live"
+	"machikoe/server/internal/metrics"
 	"machikoe/server/internal/outage"
 	"machikoe/server/internal/postgres"
 	"machikoe/server/internal/push"
@@ -34,6 +35,7 @@ type Server struct {
 	Changes        *change.Bus
 	Files          *filestore.Store
 	Hub            *live.Hub
+	Metrics        *metrics.Registry
 	Outbox         *push.Outbox
 	Presence       live.Presence
 	Town           town.Config
