@@ -209,3 +209,32 @@ test('publishes a template in 10 languages without typing', async ({
   expect(Object.keys(broadcast?.translations ?? {})).toHaveLength(9);
   expect(broadcast?.translations.vi?.body).toMatch(/Kirigairi[^]*7:30/);
 });
+
+test('the typhoon scenario has one order and open shelters, also when repeated', async ({
+  server,
+  staffApi,
+}) => {
+  await server.setScenario('typhoon');
+
+  await server.setScenario('typhoon');
+
+  const shelters = await getData(staffApi.GET('/shelters'));
+  expect(await listOrders(staffApi)).toEqual([
+    { level: 4, districtIds: LANDSLIDE_ORDER.districtIds },
+  ]);
+  expect(shelters.items.some(({ isOpen }) => isOpen)).toBe(true);
+});
+
+test('the no-warnings scenario lifts only the order of the typhoon scenario', async ({
+  server,
+  staffApi,
+}) => {
+  await issueOrder(staffApi, { level: 3, districtIds: ['kirigairi'] });
+  await server.setScenario('typhoon');
+
+  await server.setScenario('no-warnings');
+
+  expect(await listOrders(staffApi)).toEqual([
+    { level: 3, districtIds: ['kirigairi'] },
+  ]);
+});

@@ -74,6 +74,16 @@ function findText(key: ParseKeys): ScreenState['getReadyElement'] {
   return ({ page, t }) => page.getByText(t(key));
 }
 
+function findSendButton(
+  effect: 'issue' | Schemas['OrderLiftReason'],
+): ScreenState['getReadyElement'] {
+  return ({ page, t }) =>
+    page.getByRole('button', {
+      name: t(`staffOrders.review.submit.${effect}`, { level: 4 }),
+      disabled: false,
+    });
+}
+
 async function pressButton({ page }: Device, name: string) {
   await page.getByRole('button', { name }).first().click();
 }
@@ -146,17 +156,17 @@ const states: ScreenState[] = [
   {
     name: 'review',
     route: REVIEW_ROUTE,
-    getReadyElement: findText('staffOrders.review.complete'),
+    getReadyElement: findSendButton('issue'),
   },
   {
     name: 'review-lifting',
     arrange: arrangeLiftReview('ended'),
-    getReadyElement: findText('staffOrders.review.complete'),
+    getReadyElement: findSendButton('ended'),
   },
   {
     name: 'review-retraction',
     arrange: arrangeLiftReview('issuedInError'),
-    getReadyElement: findText('staffOrders.review.complete'),
+    getReadyElement: findSendButton('issuedInError'),
   },
   {
     name: 'review-loading',
