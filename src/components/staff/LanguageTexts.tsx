@@ -34,17 +34,19 @@ export function LanguageTexts({
 
   return (
     <>
-      <ChipSelect
-        isScrollable
-        label={t('staffOrders.review.language')}
-        options={availableLanguages.map(value => ({
-          value,
-          label: nativeLanguageNames[value],
-          language: value,
-        }))}
-        value={language}
-        onChange={setLanguage}
-      />
+      {availableLanguages.length > 1 && (
+        <ChipSelect
+          isScrollable
+          label={t('staffOrders.review.language')}
+          options={availableLanguages.map(value => ({
+            value,
+            label: nativeLanguageNames[value],
+            language: value,
+          }))}
+          value={language}
+          onChange={setLanguage}
+        />
+      )}
       {notification && (
         <Section title={t('staffOrders.review.lockScreen')}>
           <Card style={styles.notification}>
