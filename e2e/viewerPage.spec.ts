@@ -57,6 +57,7 @@ async function openZoomedPdf(page: Page) {
   await viewer.waitForEvent('rendered');
   await viewer.post({ type: 'zoom', factor: 24 });
   await viewer.waitForEvent('rendered');
+  return viewer;
 }
 
 for (const [fileName, fileType] of [
@@ -155,4 +156,21 @@ test('the viewer page turns to the next page on a swipe to the left', async ({
   await expect
     .poll(() => viewer.events[0])
     .toMatchObject({ state: { pageIndex: 1 } });
+});
+
+test('the viewer page keeps its zoom and centre when a bar takes some of its height', async ({
+  page,
+}) => {
+  const viewer = await openZoomedPdf(page);
+  const before = await page.locator('.paper').boundingBox();
+
+  await page.setViewportSize({
+    ...VIEWPORTS.regular,
+    height: VIEWPORTS.regular.height - 40,
+  });
+  await viewer.waitForEvent('rendered');
+
+  const after = await page.locator('.paper').boundingBox();
+  expect(after?.width).toBe(before?.width);
+  expect(after?.y).toBeCloseTo((before?.y ?? NaN) - 20, 0);
 });

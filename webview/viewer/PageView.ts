@@ -50,6 +50,17 @@ export class PageView {
     }
   }
 
+  /** Returns the transform that shows what `other` shows, in this view's size. */
+  matchView(other: PageView): Transform {
+    const { x, y, zoom } = other.transform;
+    const ratio = this.pageRect.width / other.pageRect.width;
+    return {
+      zoom,
+      x: this.viewSize.width / 2 - (other.viewSize.width / 2 - x) * ratio,
+      y: this.viewSize.height / 2 - (other.viewSize.height / 2 - y) * ratio,
+    };
+  }
+
   async render(signal: AbortSignal): Promise<void> {
     this.overview ??= await this.renderBitmap(
       this.pageRect,

@@ -6,7 +6,13 @@ import type {
 import { postEvent, postFailure } from '../bridge';
 import type { DocumentPage } from './documentPage';
 import { PageView } from './PageView';
-import { MAX_ZOOM, MIN_ZOOM, type Transform, zoomAround } from './viewport';
+import {
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type Size,
+  type Transform,
+  zoomAround,
+} from './viewport';
 
 /** How long the view must be still before it is rendered sharply. */
 const RENDER_DELAY_MS = 120;
@@ -19,7 +25,8 @@ const FLING_DURATION_MS = 3 * FLING_TIME_CONSTANT_MS;
 
 /** Displays one page of a document, and moves it on command. */
 export class Viewer {
-  private readonly pageView: PageView;
+  private readonly page: DocumentPage;
+  private pageView: PageView;
   private renderController = new AbortController();
   private renderTimer = 0;
   private flingFrame = 0;
@@ -27,7 +34,7 @@ export class Viewer {
 
   constructor(
     private readonly pages: DocumentPage[],
-    readonly pageIndex: number,
+    private readonly pageIndex: number,
   ) {
     const page = pages[pageIndex];
     if (!page) {
@@ -35,11 +42,17 @@ export class Viewer {
         `pageIndex ${pageIndex} is outside the ${pages.length} pages`,
       );
     }
-    this.pageView = new PageView(page, {
-      width: window.innerWidth,
-      height: window.innerHeight,
-    });
+    this.page = page;
+    this.pageView = new PageView(page, getWindowSize());
     this.setTransform(this.pageView.transform);
+  }
+
+  /** Adopts the window's new size, keeping the zoom and the centre. */
+  resize(): void {
+    const previousView = this.pageView;
+    this.dispose();
+    this.pageView = new PageView(this.page, getWindowSize());
+    this.setTransform(this.pageView.matchView(previousView));
   }
 
   pan(offset: ViewerPoint): void {
@@ -137,4 +150,8 @@ export class Viewer {
       postEvent<ViewerEvent>({ type: 'stateChanged', state });
     }
   }
+}
+
+function getWindowSize(): Size {
+  return { width: window.innerWidth, height: window.innerHeight };
 }

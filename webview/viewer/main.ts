@@ -42,8 +42,9 @@ function handleFling(velocity: ViewerPoint) {
 }
 
 window.addEventListener('resize', () => {
-  if (viewer) {
-    showPage(viewer.pageIndex);
+  // A hidden web view has no size to fit the page into.
+  if (window.innerWidth > 0 && window.innerHeight > 0) {
+    viewer?.resize();
   }
 });
 
@@ -51,6 +52,9 @@ subscribeToCommands<ViewerCommand>(command => {
   switch (command.type) {
     case 'appendChunk':
       chunks.push(decodeBase64(command.base64));
+      return;
+    case 'clearChunks':
+      chunks = [];
       return;
     case 'open':
       return openDocument(command.fileType);

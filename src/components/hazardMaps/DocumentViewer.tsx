@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useServices } from '../../services';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsLargeText, useTheme } from '../../theme';
 import { Badge } from '../common';
 import { usePageCommand, useWebViewPage } from '../maps/useWebViewPage';
 import { useViewerGesture } from './useViewerGesture';
@@ -30,6 +30,7 @@ export function DocumentViewer({
 }: DocumentViewerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const {
     files,
     webView: { WebView },
@@ -59,6 +60,7 @@ export function DocumentViewer({
     }
     // After a restart of the page, the rest of the earlier transfer must not reach it.
     let isCurrent = true;
+    postCommand({ type: 'clearChunks' });
     files
       .readFileInChunks(
         fileName,
@@ -102,7 +104,7 @@ export function DocumentViewer({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {hasRendered && !state?.canZoomOut && (
+      {hasRendered && !state?.canZoomOut && !isLargeText && (
         <View style={styles.hint}>
           <Badge
             icon="pinch"

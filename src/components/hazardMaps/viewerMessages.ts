@@ -9,6 +9,8 @@ export interface ViewerPoint {
 export type ViewerCommand =
   /** The page cannot read the app's files, so the file arrives in chunks. */
   | { type: 'appendChunk'; base64: string }
+  /** Drops the chunks of an interrupted transfer. */
+  | { type: 'clearChunks' }
   | { type: 'open'; fileType: 'pdf' | 'image' }
   | { type: 'setBackground'; color: string }
   | { type: 'pan'; offset: ViewerPoint }

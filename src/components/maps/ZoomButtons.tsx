@@ -28,7 +28,7 @@ export function ZoomButtons({
       style={[
         styles.group,
         isHorizontal && styles.horizontal,
-        { backgroundColor: colors.surface },
+        { backgroundColor: colors.surface, outlineColor: colors.border },
       ]}
     >
       <IconButton
@@ -50,6 +50,11 @@ export function ZoomButtons({
 }
 
 const styles = StyleSheet.create({
-  group: { borderRadius: radii.pill, ...shadows.raised },
+  group: {
+    borderRadius: radii.pill,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    ...shadows.raised,
+  },
   horizontal: { flexDirection: 'row-reverse' },
 });

@@ -5,17 +5,13 @@ import type { HazardMapKind } from '../../api/hazardMaps';
 import { Icon } from '../../components/common';
 import { radii, spacing, useTheme } from '../../theme';
 
-const CONTOUR_PATHS = [
-  'M-10 96C40 60 90 104 150 74S250 8 370 44',
-  'M-10 74C44 38 96 80 148 52S246-14 370 20',
-  'M-10 52C48 16 100 56 146 30S240-36 370-4',
-  'M-10 118C36 82 86 128 152 96S254 30 370 68',
-  'M60 132C110 146 120 140 160 116S262 54 370 92',
+const RIDGE_PATHS = [
+  'M60 104 150 58l30 14 62-50 34 22 44-40 40 22v78z',
+  'M130 104c50-4 84-22 116-46s66-40 114-46v92z',
+  'M214 104c40-8 62-26 86-42s40-20 60-22v64z',
 ];
-const DEBRIS_FAN_PATH =
-  'M236 14c-4 22-22 40-24 58-2 22 84 30 94 4 8-22-44-34-70-62z';
-const DEBRIS_CORE_PATH =
-  'M236 14c-1 14-8 26-6 38 2 14 38 14 40 0 1-12-22-22-34-38z';
+const FALLING_ROCKS_PATH =
+  'm236 34 11-3 7 8-4 10-11 1-6-8zm-30 24 9-3 6 7-3 8-9 1-5-6zm-28 20 7-2 4 5-2 7-7 1-4-5zm33-38 4-2 4 4-2 5-6-1zm-25 20 4-1 2 4-3 4-4-2z';
 const SEISMOGRAM_PATH =
   'M120 58h52l4-3 4 6 4-7 4 8 4-9 4 10 4-8 4 6 4-7 4 8 4-9 4 11 5-26 5 42 5-54 5 62 5-66 5 64 5-54 5 44 5-40 5 34 5-28 5 24 5-20 5 16 5-14 5 11 5-9 5 7 5-5 5 3 5-2h30';
 const SHAKING_RADII = [150, 116, 84, 54, 26];
@@ -39,18 +35,10 @@ export function HazardMapIllustration({ kind }: { kind: HazardMapKind }) {
       >
         {kind === 'landslide' ? (
           <G fill={colors[tone]}>
-            {CONTOUR_PATHS.map(path => (
-              <Path
-                key={path}
-                d={path}
-                fill="none"
-                stroke={colors[tone]}
-                strokeOpacity={0.22}
-                strokeWidth={1.5}
-              />
+            {RIDGE_PATHS.map(path => (
+              <Path key={path} d={path} fillOpacity={0.14} />
             ))}
-            <Path d={DEBRIS_FAN_PATH} fillOpacity={0.2} />
-            <Path d={DEBRIS_CORE_PATH} fillOpacity={0.4} />
+            <Path d={FALLING_ROCKS_PATH} />
           </G>
         ) : (
           <G fill={colors[tone]} fillOpacity={0.08}>

@@ -46,8 +46,8 @@ export function SheltersScreen({ navigation, route }: ScreenProps<'Shelters'>) {
 
   const { height: windowHeight } = useWindowDimensions();
   const canSplit = !useIsLargeText() && windowHeight >= MIN_SPLIT_WINDOW_HEIGHT;
-  const defaultMode = canSplit ? 'split' : 'list';
-  const [viewMode, setViewMode] = useState<ViewMode>(defaultMode);
+  const [chosenMode, setChosenMode] = useState<ViewMode>('split');
+  const viewMode = chosenMode === 'split' && !canSplit ? 'list' : chosenMode;
   const isListShown = viewMode !== 'map' && !selectedShelter;
 
   const openShelter = useCallback(
@@ -57,7 +57,7 @@ export function SheltersScreen({ navigation, route }: ScreenProps<'Shelters'>) {
 
   function changeViewMode(nextMode: ViewMode) {
     setSelectedId(null);
-    setViewMode(nextMode);
+    setChosenMode(nextMode);
   }
 
   const heading = (
@@ -90,9 +90,7 @@ export function SheltersScreen({ navigation, route }: ScreenProps<'Shelters'>) {
           label={
             viewMode === 'map' ? t('shelters.showList') : t('shelters.showMap')
           }
-          onPress={() =>
-            changeViewMode(viewMode === 'map' ? defaultMode : 'map')
-          }
+          onPress={() => changeViewMode(viewMode === 'map' ? 'split' : 'map')}
         />
       }
     >
@@ -118,7 +116,7 @@ export function SheltersScreen({ navigation, route }: ScreenProps<'Shelters'>) {
         style={[
           styles.sheet,
           isListShown ? styles.listSheet : styles.compactSheet,
-          { backgroundColor: colors.surface },
+          { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
         {selectedShelter ? (
@@ -167,6 +165,7 @@ const styles = StyleSheet.create({
   map: { flex: 1, marginBottom: -radii.sheet },
   sheet: {
     overflow: 'hidden',
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     ...shadows.raised,
