@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1 },
   badges: {
+    paddingRight: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
