@@ -34,6 +34,8 @@ const (
 	Earthquake Kind = "earthquake"
 )
 
+var japaneseKindNames = map[Kind]string{Landslide: "土砂災害", Earthquake: "地震"}
+
 // HazardMap is one version of the map of one kind. Its file never changes.
 type HazardMap struct {
 	ID        uuid.UUID
@@ -118,7 +120,7 @@ func (s *Service) Delete(ctx context.Context, tx *postgres.Tx, actor audit.Actor
 }
 
 func (s *Service) recordChange(ctx context.Context, tx *postgres.Tx, actor audit.Actor, action audit.Action, hazardMap HazardMap) error {
-	summary := fmt.Sprintf("%s v%d", hazardMap.Kind, hazardMap.Version)
+	summary := fmt.Sprintf("%s 第%d版", japaneseKindNames[hazardMap.Kind], hazardMap.Version)
 	if err := audit.Record(ctx, tx, audit.Entry{Actor: actor, Action: action, SubjectID: hazardMap.ID.String(), Summary: summary}); err != nil {
 		return err
 	}

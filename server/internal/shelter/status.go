@@ -21,6 +21,8 @@ const (
 	maxSummaryNameCount = 10
 )
 
+var japaneseOccupancyNames = map[Occupancy]string{Available: "空きあり", Crowded: "混雑", Full: "満員"}
+
 // StatusInput sets one status on several shelters.
 type StatusInput struct {
 	ShelterIDs []uuid.UUID `json:"shelterIds" validate:"min=1,max=10000,unique"`
@@ -67,10 +69,10 @@ func buildStatusAuditEntry(actor audit.Actor, input StatusInput, shelters []Shel
 		names = append(names, shelter.NameJa)
 	}
 	if omittedCount := len(shelters) - len(names); omittedCount > 0 {
-		names = append(names, fmt.Sprintf("+%d", omittedCount))
+		names = append(names, fmt.Sprintf("ほか%d件", omittedCount))
 	}
 
-	entry := audit.Entry{Actor: actor, Action: actionOpen, Summary: strings.Join(names, ", ")}
+	entry := audit.Entry{Actor: actor, Action: actionOpen, Summary: strings.Join(names, "、")}
 	if len(shelters) == 1 {
 		entry.SubjectID = shelters[0].ID.String()
 	}
@@ -79,7 +81,7 @@ func buildStatusAuditEntry(actor audit.Actor, input StatusInput, shelters []Shel
 		entry.Action = actionClose
 	case input.Occupancy != nil:
 		entry.Action = actionSetOccupancy
-		entry.Summary += fmt.Sprintf(" (%s)", *input.Occupancy)
+		entry.Summary += fmt.Sprintf("（%s）", japaneseOccupancyNames[*input.Occupancy])
 	}
 	return entry
 }

@@ -90,5 +90,5 @@ func TestSetStatus_AuditsTheOccupancy(t *testing.T) {
 
 	require.NoError(t, f.setStatus(true, new(shelter.Full), f.addShelter().ID))
 
-	assert.Equal(t, "shelter.set_occupancy 若葉小学校 (full)", f.getLastAuditEntry())
+	assert.Equal(t, "shelter.set_occupancy 若葉小学校（満員）", f.getLastAuditEntry())
 }

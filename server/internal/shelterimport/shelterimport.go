@@ -44,6 +44,6 @@ func Apply(ctx context.Context, tx *postgres.Tx, actor audit.Actor, shelters *sh
 	if len(entries) == 0 {
 		return report, nil
 	}
-	summary := fmt.Sprintf("%d added, %d updated", report.CountRows(ActionAdd), report.CountRows(ActionUpdate))
+	summary := fmt.Sprintf("追加%d件、更新%d件", report.CountRows(ActionAdd), report.CountRows(ActionUpdate))
 	return report, shelters.SaveAll(ctx, tx, entries, audit.Entry{Actor: actor, Action: shelter.ActionImport, Summary: summary})
 }
