@@ -82,7 +82,10 @@ export function TextField({
           }}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              { lineHeight: fontSize * 1.5 },
+            ],
             getFontStyle(language ?? interfaceLanguage, 'regular'),
             { color: colors.text, fontSize },
             style,

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { bootstrapApp } from '../../../test/bootstrapApp';
 import {
   buildBroadcast,
   mockBroadcasts,
@@ -7,6 +8,7 @@ import {
 import { mockGetResponse } from '../../../test/mockServer';
 import { renderRoute } from '../../../test/render';
 import type { Broadcast } from '../../api/broadcasts';
+import { recordWithdrawal } from '../../queries/withdrawnBroadcasts';
 
 const route = {
   name: 'BroadcastDetail',
@@ -116,4 +118,14 @@ it('hides the listed copy once the server answers 410', async () => {
     await screen.findByText('The town withdrew this broadcast.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Water is off from 9:00.')).toBeNull();
+});
+
+it('shows a republished broadcast before the withdrawn list is refreshed', async () => {
+  const services = await bootstrapApp();
+  recordWithdrawal('broadcast-1');
+  mockGetResponse('/broadcasts/broadcast-1', buildBroadcast());
+
+  await renderRoute(route, services);
+
+  expect(await screen.findByText('Water is off from 9:00.')).toBeOnTheScreen();
 });
