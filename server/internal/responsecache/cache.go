@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -80,25 +81,45 @@ func (c *Cache) Invalidate() {
 
 // Get returns the response for key, calling load at most once for all concurrent callers. When
 // load fails and an earlier response exists, Get returns that response marked as stale.
+// While loads keep failing it retries in the background, so a database that does not answer delays
+// only the first readers.
 func (c *Cache) Get(ctx context.Context, key Key, load LoadFunc) (Response, error) {
 	generation := c.generation.Load()
-	if cached, ok := c.findEntry(key); ok && c.isUsable(cached, generation) {
+	cached, isCached := c.findEntry(key)
+	if isCached && c.isUsable(cached, generation) {
 		return cached.getResponse(), nil
 	}
 
 	// The generation in the flight key keeps a caller from joining a load that predates a write.
 	flightKey := fmt.Sprintf("%d %q %q", generation, key.Name, key.Parameter)
-	result, err, _ := c.loads.Do(flightKey, func() (any, error) {
+	results := c.loads.DoChan(flightKey, func() (any, error) {
 		// One caller's disconnection must not fail the others.
 		loadCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
 		defer cancel()
-		return c.reload(loadCtx, key, generation, load)
+		return c.reload(loadCtx, key, generation, recoverPanics(load))
 	})
-	if err != nil {
-		return Response{}, err
+	if c.hasFailedRecently(cached, generation) {
+		return cached.getResponse(), nil
 	}
-	loaded, _ := result.(entry)
+	result := <-results
+	if result.Err != nil {
+		return Response{}, result.Err
+	}
+	loaded, _ := result.Val.(entry)
 	return loaded.getResponse(), nil
+}
+
+// recoverPanics turns a panic into an error. A load runs outside the request's goroutine, where a
+// panic would end the process.
+func recoverPanics(load LoadFunc) LoadFunc {
+	return func(ctx context.Context) (value any, err error) {
+		defer func() {
+			if recovered := recover(); recovered != nil {
+				err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+			}
+		}()
+		return load(ctx)
+	}
 }
 
 func (c *Cache) reload(ctx context.Context, key Key, generation uint64, load LoadFunc) (entry, error) {
@@ -134,6 +155,11 @@ func (c *Cache) reload(ctx context.Context, key Key, generation uint64, load Loa
 
 func (c *Cache) isUsable(cached entry, generation uint64) bool {
 	return cached.generation == generation && c.now().Before(cached.expiresAt)
+}
+
+// hasFailedRecently excludes an old failure, after which the database has probably recovered.
+func (c *Cache) hasFailedRecently(cached entry, generation uint64) bool {
+	return cached.isStale && cached.generation == generation && c.now().Before(cached.expiresAt.Add(timeToLive))
 }
 
 func (c *Cache) findEntry(key Key) (entry, bool) {

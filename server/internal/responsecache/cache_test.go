@@ -138,17 +138,58 @@ func TestGet_ServesStaleResponseWhenReloadFails(t *testing.T) {
 	assert.Equal(t, "2027-01-10T17:00:00Z", conditional.Header().Get(responsecache.StaleSinceHeader))
 }
 
-func TestGet_RecoversFromStaleResponse(t *testing.T) {
-	now := time.Now()
-	cache := responsecache.New(func() time.Time { return now })
-	serve(t, cache, sheltersKey, loadValue("content"))
-	now = now.Add(time.Minute)
+// newStaleCache returns a cache whose reload of sheltersKey failed age ago. Call it in synctest.Test.
+func newStaleCache(t *testing.T, age time.Duration) *responsecache.Cache {
+	t.Helper()
+	var offset time.Duration
+	cache := responsecache.New(func() time.Time { return time.Now().Add(offset) })
+	serve(t, cache, sheltersKey, loadValue("old"))
+	cache.Invalidate()
 	serve(t, cache, sheltersKey, loadError(errDatabaseDown))
+	offset = age
+	return cache
+}
 
-	now = now.Add(time.Second)
-	recorder := serve(t, cache, sheltersKey, loadValue("content"))
+func TestGet_DoesNotAwaitRetryOfFailedLoad(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		cache := newStaleCache(t, time.Second)
+		release := make(chan struct{})
+		defer close(release)
 
-	assert.Empty(t, recorder.Header().Get(responsecache.StaleSinceHeader))
+		recorder := serve(t, cache, sheltersKey, func(context.Context) (any, error) {
+			<-release
+			return "new", nil
+		})
+
+		assert.Equal(t, `"old"`, recorder.Body.String())
+	})
+}
+
+func TestGet_RecoversFromStaleResponse(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		cache := newStaleCache(t, time.Second)
+
+		serve(t, cache, sheltersKey, loadValue("old"))
+		synctest.Wait()
+
+		assert.Empty(t, serve(t, cache, sheltersKey, loadValue("old")).Header().Get(responsecache.StaleSinceHeader))
+	})
+}
+
+func TestGet_AwaitsLoadLongAfterFailure(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		cache := newStaleCache(t, time.Minute)
+
+		recorder := serve(t, cache, sheltersKey, loadValue("new"))
+
+		assert.Equal(t, `"new"`, recorder.Body.String())
+	})
+}
+
+func TestGet_ReturnsPanicOfLoadAsError(t *testing.T) {
+	_, err := responsecache.New(time.Now).Get(t.Context(), sheltersKey, func(context.Context) (any, error) { panic("defect") })
+
+	assert.ErrorContains(t, err, "panic: defect")
 }
 
 func TestGet_FailsWithoutEarlierResponse(t *testing.T) {
