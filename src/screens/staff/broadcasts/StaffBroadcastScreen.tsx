@@ -58,6 +58,7 @@ function StatusCard({ broadcast }: { broadcast: StaffBroadcast }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTimestamp } = useFormatters();
   const { status, airedAt, updatedAt, correctedAt, sendPush } = broadcast;
+  const isPushed = status === 'published' && sendPush;
 
   return (
     <Card style={styles.card}>
@@ -68,13 +69,14 @@ function StatusCard({ broadcast }: { broadcast: StaffBroadcast }) {
           {formatDateTime(airedAt ?? updatedAt)}
         </Text>
       </View>
-      {status === 'published' && sendPush ? (
-        <SentDeviceCount count={broadcast.sentDeviceCount} />
-      ) : (
-        <Text variant="secondary" color="textSecondary">
-          {t(`staff.record.visibility.${status}`)}
-        </Text>
-      )}
+      {isPushed && <SentDeviceCount count={broadcast.sentDeviceCount} />}
+      <Text variant="secondary" color="textSecondary">
+        {t(
+          isPushed
+            ? 'staff.delivery.catchUp'
+            : `staff.record.visibility.${status}`,
+        )}
+      </Text>
       {correctedAt && (
         <Text variant="secondary" color="textSecondary">
           {t('staff.record.correctedAt', {

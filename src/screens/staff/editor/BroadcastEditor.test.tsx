@@ -1,4 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import {
@@ -29,7 +33,7 @@ function enterText(label: string, text: string): void {
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 it.each([

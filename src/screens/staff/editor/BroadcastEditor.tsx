@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   type FormValues,
+  hasText,
   MAX_BODY_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../../../broadcastEditing/formValues';
@@ -48,7 +49,9 @@ export function BroadcastEditor({
   const navigation = useNavigation();
   const { form, draft } = useDraftForm(createDraft);
   const saveDraft = useSubmitDraft('draft');
-  const [isNew] = useState(draft.base === null && !draft.values.titleJa);
+  const [hasTemplateLink] = useState(
+    draft.base === null && (isRestored || !hasText(draft.values)),
+  );
   const isPublished = draft.base?.isPublished ?? false;
   const hasErrors = Object.keys(form.formState.errors).length > 0;
 
@@ -101,10 +104,10 @@ export function BroadcastEditor({
         <View style={[styles.fields, saveDraft.isPending && styles.locked]}>
           {isRestored && <RestoredDraftNotice draft={draft} />}
           {isPublished && <Notice message={t('staff.editor.correctionNote')} />}
-          {isNew && (
+          {hasTemplateLink && (
             <ListGroup>
               <ListRow
-                icon="auto-awesome"
+                icon="article"
                 title={t('staff.editor.templates')}
                 subtitle={t('staff.editor.templatesHint')}
                 onPress={() => navigation.navigate('StaffTemplates')}
