@@ -5,6 +5,7 @@ package apperror
 import (
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 )
 
@@ -76,7 +77,11 @@ func Malformed(format string, args ...any) *Error {
 
 // Invalid reports input that was parsed and breaks a validation rule.
 func Invalid(fields ...FieldError) *Error {
-	err := New(KindInvalid, "validation_failed", "invalid fields: %v", fields)
+	descriptions := make([]string, len(fields))
+	for index, field := range fields {
+		descriptions[index] = fmt.Sprintf("%s (%s)", field.Field, field.Code)
+	}
+	err := New(KindInvalid, "validation_failed", "invalid fields: %s", strings.Join(descriptions, ", "))
 	err.Fields = fields
 	return err
 }

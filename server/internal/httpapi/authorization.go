@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"net/http"
@@ -61,7 +62,9 @@ func readRequiredRoles() (map[route]staff.Role, error) {
 func (s *Server) authorize(requiredRoles map[route]staff.Role) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			role, isProtected := requiredRoles[route{r.Method, getRoutePattern(r)}]
+			// RouteMethod differs from r.Method when a HEAD request is routed to a GET handler.
+			method := cmp.Or(chi.RouteContext(r.Context()).RouteMethod, r.Method)
+			role, isProtected := requiredRoles[route{method, getRoutePattern(r)}]
 			if !isProtected {
 				next.ServeHTTP(w, r)
 				return

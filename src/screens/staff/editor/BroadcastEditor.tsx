@@ -25,7 +25,7 @@ import {
   Screen,
 } from '../../../components/common';
 import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { AudioField } from './AudioField';
 import { CategoryField } from './CategoryField';
 import { PushField } from './PushField';
@@ -47,6 +47,7 @@ export function BroadcastEditor({
 }: BroadcastEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { form, draft } = useDraftForm(createDraft);
   const saveDraft = useSubmitDraft('draft');
   const [hasTemplateLink] = useState(
@@ -75,6 +76,16 @@ export function BroadcastEditor({
     navigation.navigate('StaffBroadcastReview', { localDraftId: draft.id });
   };
 
+  // With large text, two stacked footer buttons and the keyboard would cover the form.
+  const saveDraftButton = !isPublished && (
+    <Button
+      variant="secondary"
+      label={t('staff.editor.saveDraft')}
+      isBusy={saveDraft.isPending}
+      onPress={() => void form.handleSubmit(submitAsDraft)()}
+    />
+  );
+
   return (
     <Screen
       title={t(draft.base ? 'staff.editor.editTitle' : 'staff.broadcasts.new')}
@@ -82,14 +93,7 @@ export function BroadcastEditor({
         <>
           {hasErrors && <FieldError message={t('common.errors.invalid')} />}
           <ButtonRow>
-            {!isPublished && (
-              <Button
-                variant="secondary"
-                label={t('staff.editor.saveDraft')}
-                isBusy={saveDraft.isPending}
-                onPress={() => void form.handleSubmit(submitAsDraft)()}
-              />
-            )}
+            {!isLargeText && saveDraftButton}
             <Button
               label={t('staff.editor.review')}
               isDisabled={saveDraft.isPending}
@@ -136,6 +140,7 @@ export function BroadcastEditor({
           {!isPublished && <PushField />}
           <AudioField draft={draft} />
           <TranslationsSection />
+          {isLargeText && saveDraftButton}
         </View>
       </FormProvider>
       <SubmitProblemDialog draft={draft} submission={saveDraft} />
