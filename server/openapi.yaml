@@ -219,6 +219,7 @@ paths:
     put:
       operationId: changePassword
       summary: Change the signed-in user's password and end their other sessions
+      description: A wrong `currentPassword` is a 422 with the code `incorrect_password`.
       security: [{ staffSession: [editor] }]
       requestBody:
         required: true
@@ -245,6 +246,7 @@ paths:
     post:
       operationId: confirmPasswordReset
       summary: Set a password with the code from an invitation or a reset
+      description: A wrong, used or expired code and an unknown address are the same 422 with the code `invalid_code`.
       requestBody:
         required: true
         content:
@@ -268,6 +270,7 @@ paths:
     post:
       operationId: inviteStaffUser
       summary: Create an account and mail its one-time code
+      description: An active account without a password is invited again. Any other existing address is a 409 with the code `email_taken`.
       security: [{ staffSession: [admin] }]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -1341,6 +1344,40 @@ components:
         email: { type: string, maxLength: 254 }
         code: { type: string }
         newPassword: { $ref: '#/components/schemas/NewPassword' }
+    AuditAction:
+      type: string
+      enum:
+        - session.create
+        - session.delete
+        - password.change
+        - password.reset
+        - user.create
+        - user.invite
+        - user.accept_invitation
+        - user.promote
+        - user.demote
+        - user.deactivate
+        - user.reactivate
+        - broadcast.save_draft
+        - broadcast.publish
+        - broadcast.edit
+        - broadcast.withdraw
+        - broadcast.delete
+        - broadcast.attach_audio
+        - broadcast.remove_audio
+        - order.issue
+        - order.lower
+        - order.lift
+        - order.retract
+        - shelter.create
+        - shelter.update
+        - shelter.delete
+        - shelter.import
+        - shelter.open
+        - shelter.close
+        - shelter.set_occupancy
+        - hazard_map.upload
+        - hazard_map.delete
     AuditEntry:
       type: object
       required: [id, occurredAt, actorEmail, action, summary]
@@ -1350,9 +1387,7 @@ components:
         actorEmail:
           type: string
           description: Empty for the command line.
-        action:
-          type: string
-          description: Subject and verb, such as `broadcast.publish`.
+        action: { $ref: '#/components/schemas/AuditAction' }
         summary:
           type: string
           description: What was acted on, such as a title or a name.

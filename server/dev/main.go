@@ -42,10 +42,12 @@ func run(seedName string, isTemporary bool) error {
 		return err
 	}
 
+	mailbox := &mailbox{output: os.Stdout}
 	application, err := app.New(app.Options{
 		Config:     environment.config,
 		DB:         environment.db,
 		PushSender: push.WebSocketSender{DB: environment.db},
+		Mailer:     mailbox,
 		Now:        time.Now,
 	})
 	if err != nil {
@@ -63,6 +65,7 @@ func run(seedName string, isTemporary bool) error {
 
 	devRoutes := chi.NewRouter()
 	devRoutes.Method(http.MethodPost, "/scenario", feedScenarios)
+	devRoutes.Method(http.MethodGet, "/mail", mailbox)
 	application.Handler = newHandler(application.Handler, devRoutes)
 
 	listener, err := net.Listen("tcp", environment.config.ListenAddress)

@@ -15,10 +15,12 @@ import (
 
 const usage = `Usage: machikoe COMMAND
 
-  serve                         Run the server until SIGINT or SIGTERM
-  migrate                       Apply the pending database migrations
-  create-admin --email ADDRESS  Create an admin; reads the password from standard input
+  serve                           Run the server until SIGINT or SIGTERM
+  migrate                         Apply the pending database migrations
+  create-admin --email ADDRESS    Create an admin
+  reset-password --email ADDRESS  Set an account's password and end its sessions
 
+create-admin and reset-password read the password from standard input.
 Settings are environment variables; see .env.example.`
 
 func main() {
@@ -42,6 +44,8 @@ func run(args []string) error {
 		return migrate(context.Background())
 	case "create-admin":
 		return createAdmin(context.Background(), args[1:], os.Stdin)
+	case "reset-password":
+		return resetPassword(context.Background(), args[1:], os.Stdin)
 	case "help", "-h", "--help":
 		fmt.Println(usage)
 		return nil

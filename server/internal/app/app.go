@@ -33,7 +33,9 @@ type Options struct {
 	// DB is migrated. The caller closes it after Close.
 	DB         *postgres.DB
 	PushSender push.Sender
-	Now        func() time.Time
+	// Mailer replaces the mail server in Config.SMTPURL.
+	Mailer staff.Mailer
+	Now    func() time.Time
 }
 
 // App is one server instance.
@@ -66,6 +68,9 @@ func New(options Options) (*App, error) {
 	if err := addFeedServices(server, options.Config); err != nil {
 		return nil, err
 	}
+	if err := addCodeSender(server, options); err != nil {
+		return nil, err
+	}
 	delivery := addLiveDelivery(server, options.Config)
 	addStateMetrics(server)
 
@@ -78,6 +83,9 @@ func New(options Options) (*App, error) {
 		return nil, err
 	}
 	workers := []func(context.Context) error{delivery.run, runner.Run}
+	if codeSender := server.Staff.CodeSender; codeSender != nil {
+		workers = append(workers, codeSender.Run)
+	}
 	return &App{Server: server, Handler: handler, delivery: delivery, workers: workers}, nil
 }
 

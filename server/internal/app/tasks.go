@@ -29,7 +29,7 @@ func deleteExpired(ctx context.Context, server *httpapi.Server) error {
 	now := server.Now()
 	return errors.Join(
 		server.Analytics.DeleteExpired(ctx),
-		server.Staff.DeleteExpiredSessions(ctx),
+		server.Staff.DeleteExpired(ctx),
 		throttle.DeleteExpired(ctx, server.DB, now),
 		idempotency.DeleteExpired(ctx, server.DB, now),
 		server.Files.DeleteAbandonedUploads(now),

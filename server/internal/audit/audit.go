@@ -20,7 +20,8 @@ type Actor struct {
 var CommandLineActor = Actor{}
 
 // Action is a subject and a verb, such as "broadcast.publish". Each subject
-// package declares the actions that it records.
+// package declares the actions that it records, and AuditAction in
+// openapi.yaml lists them all.
 type Action string
 
 // Entry describes one action.

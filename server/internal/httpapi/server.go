@@ -12,7 +12,6 @@ import (
 	"machikoe/server/internal/evacuation"
 	"machikoe/server/internal/filestore"
 	"machikoe/server/internal/hazardmap"
-	"machikoe/server/internal/httpapi/api"
 	"machikoe/server/internal/live"
 	"machikoe/server/internal/metrics"
 	"machikoe/server/internal/outage"
@@ -28,8 +27,6 @@ import (
 
 // Server holds the dependencies of the handlers. Package app fills it.
 type Server struct {
-	api.Unimplemented
-
 	DB             *postgres.DB
 	Cache          *responsecache.Cache
 	Changes        *change.Bus

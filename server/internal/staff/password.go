@@ -24,20 +24,26 @@ var getDummyHash = sync.OnceValue(func() string {
 	return hash
 })
 
-// hashPassword validates a new password and returns its bcrypt hash.
-func hashPassword(password string) (string, error) {
+func validateNewPassword(password string) error {
 	input := struct {
 		NewPassword string `validate:"text,min=12"`
 	}{password}
 	if err := validation.Check(input); err != nil {
-		return "", err
+		return err
 	}
 	if len(password) > maxPasswordBytes {
-		return "", apperror.Invalid(apperror.FieldError{
+		return apperror.Invalid(apperror.FieldError{
 			Field: "newPassword", Code: apperror.FieldTooLong, Parameter: strconv.Itoa(maxPasswordBytes),
 		})
 	}
+	return nil
+}
 
+// hashPassword validates a new password and returns its bcrypt hash.
+func hashPassword(password string) (string, error) {
+	if err := validateNewPassword(password); err != nil {
+		return "", err
+	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
 	if err != nil {
 		return "", fmt.Errorf("hash password: %w", err)

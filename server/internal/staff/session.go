@@ -52,13 +52,28 @@ func (s *Service) SignOut(ctx context.Context, tx *postgres.Tx, session Session)
 	if _, err := tx.Exec(ctx, `DELETE FROM staff_sessions WHERE id = $1`, session.ID); err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
-	return audit.Record(ctx, tx, audit.Entry{Actor: session.User.ToActor(), Action: "session.delete"})
+	return audit.Record(ctx, tx, audit.Entry{Actor: session.User.ToActor(), Action: actionSignOut})
 }
 
-// DeleteExpiredSessions removes the sessions whose token has expired.
-func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
+// DeleteExpired removes the expired sessions and one-time codes.
+func (s *Service) DeleteExpired(ctx context.Context) error {
 	if _, err := s.DB.Exec(ctx, `DELETE FROM staff_sessions WHERE expires_at <= $1`, s.Now()); err != nil {
 		return fmt.Errorf("delete expired sessions: %w", err)
+	}
+	if _, err := s.DB.Exec(ctx, `DELETE FROM staff_codes WHERE expires_at <= $1`, s.Now()); err != nil {
+		return fmt.Errorf("delete expired codes: %w", err)
+	}
+	return nil
+}
+
+// revokeAccess deletes the one-time codes of userID, and its sessions other
+// than keptSessionID, which may be uuid.Nil.
+func revokeAccess(ctx context.Context, tx *postgres.Tx, userID, keptSessionID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM staff_sessions WHERE user_id = $1 AND id <> $2`, userID, keptSessionID); err != nil {
+		return fmt.Errorf("delete sessions: %w", err)
+	}
+	if _, err := tx.Exec(ctx, `DELETE FROM staff_codes WHERE user_id = $1`, userID); err != nil {
+		return fmt.Errorf("delete codes: %w", err)
 	}
 	return nil
 }

@@ -108,7 +108,7 @@ func (s *Service) insertSession(ctx context.Context, verified account) (Session,
 		if result.RowsAffected() == 0 {
 			return errInvalidCredentials
 		}
-		return audit.Record(ctx, tx, audit.Entry{Actor: session.User.ToActor(), Action: "session.create"})
+		return audit.Record(ctx, tx, audit.Entry{Actor: session.User.ToActor(), Action: actionSignIn})
 	})
 	return session, err
 }

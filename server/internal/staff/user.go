@@ -57,7 +57,9 @@ func (u User) ToActor() audit.Actor {
 type Service struct {
 	DB        *postgres.DB
 	JWTSecret []byte
-	Now       func() time.Time
+	// CodeSender is nil when the server has no mailer.
+	CodeSender *CodeSender
+	Now        func() time.Time
 }
 
 // NewUser is the input of CreateUser.
@@ -85,14 +87,35 @@ func CreateUser(ctx context.Context, tx *postgres.Tx, actor audit.Actor, input N
 		RETURNING `+userColumns,
 		input.Email, passwordHash, input.Role).Scan(user.getScanTargets()...)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return User{}, apperror.Conflict("email_taken", "an account with email %q already exists", input.Email)
+		return User{}, newEmailTakenError(input.Email)
 	}
 	if err != nil {
 		return User{}, fmt.Errorf("insert staff user: %w", err)
 	}
-	return user, audit.Record(ctx, tx, audit.Entry{
-		Actor: actor, Action: "user.create", SubjectID: user.ID.String(), Summary: user.Email,
-	})
+	return user, recordAction(ctx, tx, actor, actionCreate, user)
+}
+
+// lockAccounts serialises the changes to existing accounts and their codes.
+// They are rare, and the last-admin rule spans several rows.
+func lockAccounts(ctx context.Context, tx *postgres.Tx) error {
+	return tx.Lock(ctx, "staff-accounts")
+}
+
+// findUser returns the account that matches the SQL condition, if there is one.
+func findUser(ctx context.Context, querier postgres.Querier, condition string, args ...any) (user User, isFound bool, err error) {
+	err = querier.QueryRow(ctx, `SELECT `+userColumns+` FROM staff_users WHERE `+condition, args...).
+		Scan(user.getScanTargets()...)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return User{}, false, nil
+	}
+	if err != nil {
+		return User{}, false, fmt.Errorf("read staff user: %w", err)
+	}
+	return user, true, nil
+}
+
+func newEmailTakenError(email string) error {
+	return apperror.Conflict("email_taken", "an account with email %q already exists", email)
 }
 
 func normalizeEmail(email string) string {

@@ -21,16 +21,7 @@ func createAdmin(ctx context.Context, args []string, stdin io.Reader) error {
 	if err != nil {
 		return err
 	}
-	db, err := openDatabase(ctx)
-	if err != nil {
-		return err
-	}
-	defer db.Close()
-	if err := db.CheckMigrated(ctx); err != nil {
-		return err
-	}
-
-	err = db.InTx(ctx, func(tx *postgres.Tx) error {
+	err = runInTransaction(ctx, func(tx *postgres.Tx) error {
 		input := staff.NewUser{Email: email, Password: password, Role: staff.RoleAdmin}
 		_, err := staff.CreateUser(ctx, tx, audit.CommandLineActor, input)
 		return err
@@ -40,6 +31,33 @@ func createAdmin(ctx context.Context, args []string, stdin io.Reader) error {
 	}
 	fmt.Printf("Created admin %s.\n", email)
 	return nil
+}
+
+func resetPassword(ctx context.Context, args []string, stdin io.Reader) error {
+	email, password, err := readCredentials("reset-password", args, stdin)
+	if err != nil {
+		return err
+	}
+	err = runInTransaction(ctx, func(tx *postgres.Tx) error {
+		return staff.SetPassword(ctx, tx, audit.CommandLineActor, email, password)
+	})
+	if err != nil {
+		return explainCredentialError(err)
+	}
+	fmt.Printf("Set the password of %s and ended its sessions.\n", email)
+	return nil
+}
+
+func runInTransaction(ctx context.Context, work func(tx *postgres.Tx) error) error {
+	db, err := openDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+	if err := db.CheckMigrated(ctx); err != nil {
+		return err
+	}
+	return db.InTx(ctx, work)
 }
 
 // readCredentials takes the password from stdin, which keeps it out of the
