@@ -67,3 +67,14 @@ it.each([
     expect(store.getState()).toEqual({ count: 0 });
   },
 );
+
+it('overwrites nothing in a storage that could not be read', async () => {
+  const storedValue = '{"state":{"count":7},"version":2}';
+  const storage = createStorage(storedValue);
+  storage.getAllKeys = () => Promise.reject(new Error('database is locked'));
+  await restoreStores(storage);
+
+  createPersistedStore(options).setState({ count: 1 });
+
+  expect(storage.items.get('store.counter')).toBe(storedValue);
+});

@@ -55,10 +55,13 @@ export function createPersistedStore<State extends object>({
   return store;
 }
 
-/** Loads every persisted store from `storage`, which then receives all changes. */
+/**
+ * Loads every persisted store from `storage`, which then receives all changes.
+ * When it cannot be read at all, the app runs from memory and overwrites nothing.
+ */
 export async function restoreStores(storage: KeyValueStorage): Promise<void> {
-  const allKeys = await storage.getAllKeys();
-  const storeKeys = allKeys.filter(key => key.startsWith(KEY_PREFIX));
+  const allKeys = await storage.getAllKeys().catch(() => null);
+  const storeKeys = allKeys?.filter(key => key.startsWith(KEY_PREFIX)) ?? [];
   storedValues.clear();
   // An unreadable value leaves its store in the initial state.
   await Promise.allSettled(
@@ -69,6 +72,6 @@ export async function restoreStores(storage: KeyValueStorage): Promise<void> {
       }
     }),
   );
-  deviceStorage = storage;
+  deviceStorage = allKeys ? storage : null;
   rehydrateCallbacks.forEach(rehydrate => rehydrate());
 }
