@@ -12,6 +12,7 @@ import (
 	"github.com/alicebob/miniredis/v2"
 	"github.com/caarlos0/env/v11"
 
+	"machikoe/server/dev/devdb"
 	"machikoe/server/dev/feedstub"
 	"machikoe/server/internal/config"
 	"machikoe/server/internal/postgres"
@@ -62,7 +63,7 @@ func (e *environment) open(ctx context.Context, isTemporary bool) error {
 		}
 	}
 
-	if err := createDatabaseIfMissing(ctx, e.config.DatabaseURL); err != nil {
+	if err := devdb.CreateIfMissing(ctx, e.config.DatabaseURL); err != nil {
 		return err
 	}
 	if e.db, err = postgres.Open(ctx, e.config.DatabaseURL); err != nil {
@@ -99,11 +100,11 @@ func (e *environment) useTemporaryResources() error {
 	e.cleanups = append(e.cleanups, func() { reportCleanupError(os.RemoveAll(directory)) })
 	e.config.StorageDirectory = directory
 
-	if e.config.DatabaseURL, err = newTemporaryDatabaseURL(e.config.DatabaseURL); err != nil {
+	if e.config.DatabaseURL, err = devdb.NewTemporaryURL(e.config.DatabaseURL); err != nil {
 		return err
 	}
 	e.cleanups = append(e.cleanups, func() {
-		reportCleanupError(dropDatabase(context.Background(), e.config.DatabaseURL))
+		reportCleanupError(devdb.Drop(context.Background(), e.config.DatabaseURL))
 	})
 	return nil
 }

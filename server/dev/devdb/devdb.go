@@ -1,4 +1,5 @@
-package main
+// Package devdb creates and drops the databases of the dev server and the benchmark.
+package devdb
 
 import (
 	"context"
@@ -12,12 +13,14 @@ import (
 	"machikoe/server/internal/postgres"
 )
 
-func newTemporaryDatabaseURL(databaseURL string) (string, error) {
+// NewTemporaryURL returns databaseURL with a random database name.
+func NewTemporaryURL(databaseURL string) (string, error) {
 	temporaryURL, _, err := replaceDatabaseName(databaseURL, "machikoe_temporary_"+strings.ToLower(rand.Text()))
 	return temporaryURL, err
 }
 
-func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
+// CreateIfMissing creates the database that databaseURL names.
+func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	maintenanceDB, name, err := openMaintenanceDatabase(ctx, databaseURL)
 	if err != nil {
 		return err
@@ -36,7 +39,8 @@ func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
 	return nil
 }
 
-func dropDatabase(ctx context.Context, databaseURL string) error {
+// Drop drops the database that databaseURL names and ends its connections.
+func Drop(ctx context.Context, databaseURL string) error {
 	maintenanceDB, name, err := openMaintenanceDatabase(ctx, databaseURL)
 	if err != nil {
 		return err
