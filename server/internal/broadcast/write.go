@@ -14,13 +14,13 @@ import (
 )
 
 const (
-	actionSaveDraft   audit.Action = "broadcast.saveDraft"
+	actionSaveDraft   audit.Action = "broadcast.save_draft"
 	actionPublish     audit.Action = "broadcast.publish"
 	actionEdit        audit.Action = "broadcast.edit"
 	actionWithdraw    audit.Action = "broadcast.withdraw"
 	actionDelete      audit.Action = "broadcast.delete"
-	actionAttachAudio audit.Action = "broadcast.attachAudio"
-	actionRemoveAudio audit.Action = "broadcast.removeAudio"
+	actionAttachAudio audit.Action = "broadcast.attach_audio"
+	actionRemoveAudio audit.Action = "broadcast.remove_audio"
 )
 
 // Create saves a draft or publishes a new broadcast.
