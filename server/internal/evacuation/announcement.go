@@ -16,7 +16,8 @@ type transition struct {
 	after   State
 }
 
-// buildAnnouncement describes the transition to residents. shelters holds all of the town's.
+// buildAnnouncement describes the transition to residents. shelters holds the open ones and those that
+// the command opens.
 func (t transition) buildAnnouncement(shelters []shelter.Shelter) wording.Announcement {
 	hazard := t.action.Hazard
 	isChanged := func(key target) bool {

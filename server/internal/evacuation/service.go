@@ -109,7 +109,7 @@ func (s *Service) planTransition(ctx context.Context, querier postgres.Querier, 
 	if err != nil {
 		return transition{}, wording.OrderTexts{}, err
 	}
-	shelters, err := shelter.List(ctx, querier)
+	shelters, err := shelter.ListOpenOrSelected(ctx, querier, command.ShelterIDs)
 	if err != nil {
 		return transition{}, wording.OrderTexts{}, err
 	}

@@ -15,7 +15,11 @@ import (
 
 // Preview reports what Apply would do now.
 func Preview(ctx context.Context, querier postgres.Querier, file File) (Report, error) {
-	stored, err := shelter.List(ctx, querier)
+	foldedNames := map[string]bool{}
+	for _, record := range file.records {
+		foldedNames[foldText(record.nameJa)] = true
+	}
+	stored, err := shelter.ListByName(ctx, querier, func(nameJa string) bool { return foldedNames[foldText(nameJa)] })
 	if err != nil {
 		return Report{}, err
 	}
