@@ -33,7 +33,7 @@ func TestRenderOrder_FollowsTheSequenceOfATownBroadcast(t *testing.T) {
 
 	assert.Equal(t, "【警戒レベル4】避難指示（土砂災害）", text.Title)
 	assert.Equal(t, []string{
-		"緊急放送。警戒レベル4。危険な場所から全員避難してください。",
+		"緊急放送。警戒レベル4。危険な場所から、今すぐ全員避難してください。",
 		"こちらは、若葉町です。",
 		"土砂災害が発生するおそれがあります。",
 		"次の地区に、警戒レベル4「避難指示」を発令しました。",
