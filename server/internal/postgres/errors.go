@@ -14,7 +14,8 @@ import (
 // reached or did not answer in time, as opposed to refusing a statement.
 func IsUnavailable(err error) bool {
 	// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-	if hasSQLState(err, "08", "53", "57") {
+	// 25P03 ends a transaction that exceeded idle_in_transaction_session_timeout.
+	if hasSQLState(err, "08", "53", "57", "25P03") {
 		return true
 	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)

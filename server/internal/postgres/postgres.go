@@ -16,7 +16,20 @@ import (
 const (
 	defaultMaxConnections = 16
 	defaultConnectTimeout = 5 * time.Second
+	// defaultPingTimeout leaves a request the time to replace an idle connection that has died
+	// without a reset.
+	defaultPingTimeout = 2 * time.Second
 )
+
+// defaultSessionSettings make PostgreSQL release the locks of an instance that has frozen or lost
+// its network. With PostgreSQL's own defaults, the other instances could wait hours to issue an order.
+var defaultSessionSettings = map[string]string{
+	// A feed refresh holds its transaction open for up to 40 s.
+	"idle_in_transaction_session_timeout": "60s",
+	"tcp_keepalives_idle":                 "15",
+	"tcp_keepalives_interval":             "5",
+	"tcp_keepalives_count":                "3",
+}
 
 // Querier is the subset of pgx that both DB and Tx implement.
 type Querier interface {
@@ -42,6 +55,14 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	}
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	if config.PingTimeout == 0 {
+		config.PingTimeout = defaultPingTimeout
+	}
+	for name, value := range defaultSessionSettings {
+		if _, isSet := config.ConnConfig.RuntimeParams[name]; !isSet {
+			config.ConnConfig.RuntimeParams[name] = value
+		}
 	}
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
