@@ -7,6 +7,7 @@ import (
 	"mime/multipart"
 	"net/http"
 	"path"
+	"syscall"
 	"time"
 
 	"machikoe/server/internal/apperror"
@@ -96,6 +97,9 @@ func (s *Server) serveFile(w http.ResponseWriter, r *http.Request, name string) 
 		return
 	}
 	file, err := s.Files.OpenFile(name)
+	if errors.Is(err, syscall.ENAMETOOLONG) {
+		err = apperror.NotFound("no file has a name of %d bytes", len(name))
+	}
 	if err != nil {
 		writeError(w, r, err)
 		return

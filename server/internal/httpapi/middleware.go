@@ -11,7 +11,8 @@ import (
 )
 
 const (
-	requestTimeout = 15 * time.Second
+	// requestTimeout is below the app's own 15 s, so that the app receives the 503.
+	requestTimeout = 12 * time.Second
 	// transferTimeout bounds an upload or a download on a slow mobile network.
 	transferTimeout = 15 * time.Minute
 )
@@ -45,11 +46,16 @@ func setDefaultHeaders(next http.Handler) http.Handler {
 func limitDuration(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		timeout := requestTimeout
-		if strings.HasPrefix(r.Header.Get("Content-Type"), "multipart/") {
+		if isUpload(r) {
 			timeout = transferTimeout
 		}
 		ctx, cancel := context.WithTimeout(r.Context(), timeout)
 		defer cancel()
 		next.ServeHTTP(w, r.WithContext(ctx))
 	})
+}
+
+func isUpload(r *http.Request) bool {
+	return (r.Method == http.MethodPost || r.Method == http.MethodPut) &&
+		strings.HasPrefix(r.Header.Get("Content-Type"), "multipart/")
 }

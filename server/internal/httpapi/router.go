@@ -17,7 +17,7 @@ func (s *Server) NewHandler() (http.Handler, error) {
 	}
 
 	router := chi.NewRouter()
-	router.Use(s.Metrics.ObserveRequests, recoverPanics, setDefaultHeaders, limitDuration)
+	router.Use(s.Metrics.ObserveRequests, recoverPanics, setDefaultHeaders, checkRequest, limitDuration)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		writeError(w, r, apperror.NotFound("no such route"))
 	})
