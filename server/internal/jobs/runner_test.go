@@ -7,12 +7,13 @@ import (
 	"testing"
 	"time"
 
-	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"machikoe/server/internal/faultproxy"
+	"machikoe/server/internal/jobs/redistest"
 	"machikoe/server/internal/postgres/postgrestest"
 )
 
@@ -51,51 +52,59 @@ func requireIncrease(t *testing.T, runCount *atomic.Int32, increase int32) {
 }
 
 func TestRun_RunsTaskAtStartup(t *testing.T) {
-	counter := startRunner(t, "redis://"+miniredis.RunT(t).Addr(), 24*time.Hour)
+	counter := startRunner(t, redistest.Start(t).URL, 24*time.Hour)
 
 	assert.Eventually(t, func() bool { return counter.inProcess.Load() == 1 }, waitTimeout, time.Millisecond)
 }
 
 func TestRun_QueuesLaterRuns(t *testing.T) {
-	counter := startRunner(t, "redis://"+miniredis.RunT(t).Addr(), 100*time.Millisecond)
+	counter := startRunner(t, redistest.Start(t).URL, 100*time.Millisecond)
 
 	requireIncrease(t, &counter.queued, 2)
 }
 
 func TestRun_KeepsRunningTasksWhileRedisIsDown(t *testing.T) {
-	redis := miniredis.RunT(t)
-	redisURL := "redis://" + redis.Addr()
-	redis.Close()
+	t.Parallel()
+	for name, mode := range faultproxy.Outages {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			redis := redistest.Start(t)
+			redis.SetMode(mode)
 
-	counter := startRunner(t, redisURL, 100*time.Millisecond)
+			counter := startRunner(t, redis.URL, 100*time.Millisecond)
 
-	requireIncrease(t, &counter.inProcess, 3)
+			// The first run is that of the start-up.
+			assert.Eventually(t, func() bool { return counter.inProcess.Load() >= 2 }, waitTimeout, time.Millisecond)
+			redis.SetMode(faultproxy.Forward)
+		})
+	}
 }
 
 func TestRun_ReturnsToQueueWhenRedisRecovers(t *testing.T) {
-	redis := miniredis.RunT(t)
-	redisURL := "redis://" + redis.Addr()
-	redis.Close()
-	counter := startRunner(t, redisURL, 100*time.Millisecond)
+	t.Parallel()
+	redis := redistest.Start(t)
+	redis.SetMode(faultproxy.Reset)
+	counter := startRunner(t, redis.URL, 100*time.Millisecond)
 	requireIncrease(t, &counter.inProcess, 2)
 
-	require.NoError(t, redis.Restart())
+	redis.SetMode(faultproxy.Forward)
 
 	requireIncrease(t, &counter.queued, 1)
 }
 
 func TestRun_ContinuesAfterRedisIsFlushed(t *testing.T) {
-	redis := miniredis.RunT(t)
-	counter := startRunner(t, "redis://"+redis.Addr(), 100*time.Millisecond)
+	t.Parallel()
+	redis := redistest.Start(t)
+	counter := startRunner(t, redis.URL, 100*time.Millisecond)
 	requireIncrease(t, &counter.queued, 1)
 
-	redis.FlushAll()
+	redis.Flush()
 
 	requireIncrease(t, &counter.queued, 3)
 }
 
 func TestEnqueueTask_QueuesOneTaskPerTickAcrossInstances(t *testing.T) {
-	redis := asynq.RedisClientOpt{Addr: miniredis.RunT(t).Addr()}
+	redis := asynq.RedisClientOpt{Addr: redistest.Start(t).Address}
 	task, tick := PeriodicTask{Name: "refresh"}, time.Now()
 
 	for range 2 {

@@ -1,0 +1,4 @@
+package app
+
+// ServeHTTP lets a test supply the listener and the handler.
+var ServeHTTP = serveHTTP
