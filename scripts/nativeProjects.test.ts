@@ -1,11 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { name as appName } from '../app.json';
-import { version } from '../package.json';
+import { dependencies, version } from '../package.json';
 import { getIntlLocale, languages } from '../src/i18n/languages';
 import { darkColors, lightColors } from '../src/theme/colors';
 
 const readText = (filePath: string) => readFileSync(filePath, 'utf8');
+
+function listPermissions(manifestPath: string): string[] {
+  return readText(manifestPath).match(/android\.permission\.\w+/g) ?? [];
+}
 
 describe('the native projects', () => {
   it.each([
@@ -49,6 +53,19 @@ describe('the native projects', () => {
     );
 
     expect(locales.sort()).toEqual(languages.map(getIntlLocale).sort());
+  });
+
+  it("keep or remove each permission of a library's Android manifest", () => {
+    const libraryPermissions = Object.keys(dependencies)
+      .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter(manifestPath => existsSync(manifestPath))
+      .flatMap(listPermissions);
+
+    const appPermissions = listPermissions(
+      'android/app/src/main/AndroidManifest.xml',
+    );
+
+    expect(appPermissions).toEqual(expect.arrayContaining(libraryPermissions));
   });
 
   it.each([
