@@ -131,6 +131,16 @@ describe('createLiveConnection', () => {
     expect(onEvent).not.toHaveBeenCalled();
   });
 
+  it('closes a socket whose handshake completes after it was replaced', () => {
+    const { connection } = openConnection();
+    const replacedSocket = FakeWebSocket.getLatest();
+    connection.connect();
+
+    replacedSocket.completeHandshake();
+
+    expect(replacedSocket.isClosed).toBe(true);
+  });
+
   it('opens no socket after it was closed', () => {
     const { connection } = openConnection();
 

@@ -40,9 +40,7 @@ export function createLiveConnection({
   function close() {
     clearTimeout(timer);
     if (socket) {
-      socket.onmessage = null;
-      socket.onclose = null;
-      socket.close();
+      discardSocket(socket);
     }
     socket = null;
     isConnected = false;
@@ -98,6 +96,14 @@ export function createLiveConnection({
   }
 
   return { connect, ensureConnected, close };
+}
+
+function discardSocket(socket: WebSocket): void {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // Android ignores `close` during the handshake, and the socket then stays open.
+  socket.onopen = () => socket.close();
+  socket.close();
 }
 
 /** Full jitter, so that a whole town does not return to a restarted server at once. */

@@ -4,6 +4,7 @@ import type { LiveEvent } from '../../src/api/notifications';
 export class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
 
+  onopen: (() => void) | null = null;
   onmessage: ((message: { data: string }) => void) | null = null;
   onclose: (() => void) | null = null;
   isClosed = false;
@@ -18,6 +19,12 @@ export class FakeWebSocket {
       throw new Error('No WebSocket has been opened');
     }
     return socket;
+  }
+
+  /** Opens the socket even after `close`, as React Native does on Android. */
+  completeHandshake(): void {
+    this.isClosed = false;
+    this.onopen?.();
   }
 
   receive(event: LiveEvent): void {
