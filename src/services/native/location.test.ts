@@ -44,6 +44,16 @@ describe('on Android', () => {
     expect(await location.getPermissionStatus()).toBe('denied');
   });
 
+  it('is undetermined again after a one-time grant has expired', async () => {
+    mockPermission(true);
+    const location = createNativeLocation();
+    await location.requestPermission();
+
+    mockPermission(false);
+
+    expect(await location.getPermissionStatus()).toBe('undetermined');
+  });
+
   it('is granted when the user allowed it in the system settings', async () => {
     mockPermission(true);
 
@@ -52,15 +62,20 @@ describe('on Android', () => {
 });
 
 describe('on iOS', () => {
+  const DENIED_CODE = 1;
+  const TIMEOUT_CODE = 3;
+
   it.each([
-    ['a denied request', 1, 'denied'],
-    ['a timeout', 3, 'granted'],
-  ])(
-    'reads the permission from %s, without prompting again',
-    async (_description, code, expectedStatus) => {
-      jest
-        .mocked(Geolocation.requestAuthorization)
-        .mockResolvedValue('granted');
+    ['granted', TIMEOUT_CODE, 'granted'],
+    ['granted', DENIED_CODE, 'undetermined'],
+    ['denied', DENIED_CODE, 'denied'],
+    ['denied', TIMEOUT_CODE, 'granted'],
+    ['restricted', DENIED_CODE, 'denied'],
+    ['disabled', DENIED_CODE, 'undetermined'],
+  ] as const)(
+    'after the answer "%s" reads error code %d as %s, without prompting again',
+    async (answer, code, expectedStatus) => {
+      jest.mocked(Geolocation.requestAuthorization).mockResolvedValue(answer);
       jest
         .mocked(Geolocation.getCurrentPosition)
         .mockImplementation((_onSuccess, onError) =>

@@ -8,7 +8,7 @@ import Geolocation, {
 import type { Coordinates, LocationService } from '../location';
 
 const PERMISSION_DENIED_CODE: PositionError.PERMISSION_DENIED = 1;
-const HAS_REQUESTED_KEY = 'hasRequestedPermission';
+const LAST_ANSWER_KEY = 'lastPermissionAnswer';
 
 const POSITION_OPTIONS = {
   enableHighAccuracy: true,
@@ -50,9 +50,13 @@ function checkAndroidPermission(): Promise<boolean> {
   );
 }
 
-async function promptForPermission(): Promise<boolean> {
+/** `disabled` means that iOS showed no prompt, because Location Services is off. */
+async function promptForPermission(): Promise<
+  'granted' | 'denied' | 'disabled'
+> {
   if (Platform.OS === 'ios') {
-    return (await Geolocation.requestAuthorization('whenInUse')) === 'granted';
+    const result = await Geolocation.requestAuthorization('whenInUse');
+    return result === 'restricted' ? 'denied' : result;
   }
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } =
     PermissionsAndroid.PERMISSIONS;
@@ -60,28 +64,33 @@ async function promptForPermission(): Promise<boolean> {
     ACCESS_FINE_LOCATION,
     ACCESS_COARSE_LOCATION,
   ]);
-  return checkAndroidPermission();
+  return (await checkAndroidPermission()) ? 'granted' : 'denied';
 }
 
 export function createNativeLocation(): LocationService {
-  // Neither platform's check tells "not asked yet" from "denied", so the request is recorded.
+  // Neither platform's check tells "not asked yet" from "denied", so the answer is recorded.
   const storage = createAsyncStorage('location');
   return {
     async getPermissionStatus() {
-      if (Platform.OS === 'android' && (await checkAndroidPermission())) {
+      const lastAnswer = await storage.getItem(LAST_ANSWER_KEY);
+      const isGranted =
+        Platform.OS === 'android'
+          ? await checkAndroidPermission()
+          : lastAnswer !== null && (await checkIosPermission());
+      if (isGranted) {
         return 'granted';
       }
-      if ((await storage.getItem(HAS_REQUESTED_KEY)) === null) {
-        return 'undetermined';
-      }
-      return Platform.OS === 'ios' && (await checkIosPermission())
-        ? 'granted'
-        : 'denied';
+      // A one-time or unused grant expires, and the system then prompts again.
+      return lastAnswer === 'denied' ? 'denied' : 'undetermined';
     },
     async requestPermission() {
-      const isGranted = await promptForPermission();
-      await storage.setItem(HAS_REQUESTED_KEY, 'true');
-      return isGranted ? 'granted' : 'denied';
+      const answer = await promptForPermission();
+      // Until iOS has prompted, its settings have no location entry for the app.
+      if (answer === 'disabled') {
+        return 'denied';
+      }
+      await storage.setItem(LAST_ANSWER_KEY, answer);
+      return answer;
     },
     getCurrentPosition,
   };
