@@ -7,17 +7,19 @@ const mockFetch = jest.fn();
 
 jest.mock('react-native-blob-util', () => ({
   config: () => ({ fetch: mockFetch }),
+  ios: { excludeFromBackupKey: jest.fn() },
   fs: {
     dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
     exists: jest.fn(async (path: string) => !path.endsWith('.pdf')),
     stat: jest.fn(async () => ({ size: '100' })),
     lstat: jest.fn(async () => [{ filename: 'map.pdf', size: '100' }]),
+    mkdir: jest.fn(async () => true),
     mv: jest.fn(),
     unlink: jest.fn(),
   },
 }));
 
-const { fs } = ReactNativeBlobUtil;
+const { fs, ios } = ReactNativeBlobUtil;
 
 /** Mocks the library's cancellable task. Without `status`, it settles only when cancelled. */
 function mockDownloadTask(status?: number) {
@@ -53,6 +55,23 @@ it('moves a complete download into the document directory', async () => {
     expect.stringMatching(/^\/cache\//),
     '/documents/downloads/map.pdf',
   );
+});
+
+it('saves a download when another has just created the directory', async () => {
+  mockDownloadTask(200);
+  jest.mocked(fs.mkdir).mockRejectedValueOnce({ code: 'EEXIST' });
+
+  await downloadFile();
+
+  expect(fs.mv).toHaveBeenCalledTimes(1);
+});
+
+it('excludes downloads from iCloud backups', async () => {
+  mockDownloadTask(200);
+
+  await downloadFile();
+
+  expect(ios.excludeFromBackupKey).toHaveBeenCalledWith('/documents/downloads');
 });
 
 it.each([

@@ -21,6 +21,20 @@ async function deletePath(path: string): Promise<void> {
   }
 }
 
+async function createDirectory(): Promise<void> {
+  const { fs, ios } = ReactNativeBlobUtil;
+  // Checking first would race with a concurrent download.
+  await fs.mkdir(getDirectory()).catch((error: Error & { code?: string }) => {
+    if (error.code !== 'EEXIST') {
+      throw error;
+    }
+  });
+  if (Platform.OS === 'ios') {
+    // Apple requires files that can be downloaded again to stay out of iCloud backups.
+    await ios.excludeFromBackupKey(getDirectory());
+  }
+}
+
 /** Writes the response to `path`, and rejects unless its status is 200. */
 async function fetchToPath(
   { url, expectedByteCount, onProgress, signal }: DownloadRequest,
@@ -62,9 +76,7 @@ async function downloadFile(request: DownloadRequest): Promise<void> {
         `GET ${url}: received ${byteCount} of ${expectedByteCount} bytes`,
       );
     }
-    if (!(await fs.exists(getDirectory()))) {
-      await fs.mkdir(getDirectory());
-    }
+    await createDirectory();
     // iOS refuses to move onto an existing file.
     await deletePath(getPath(fileName));
     await fs.mv(temporaryPath, getPath(fileName));
