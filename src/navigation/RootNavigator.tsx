@@ -48,6 +48,8 @@ export function RootNavigator({
         })}
         screenOptions={{
           headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, including a drag on a map.
+          fullScreenGestureEnabled: false,
           animation: isReducedMotion ? 'none' : 'default',
         }}
       >
