@@ -1,4 +1,4 @@
-// Package mailtest provides a mailer for tests.
+// Package mailtest provides a fake mailer and an SMTP server for tests.
 package mailtest
 
 import (
@@ -35,11 +35,15 @@ func (r *Recorder) Send(ctx context.Context, message mail.Message) error {
 // WaitForMessage returns the next message, in the order of sending.
 func (r *Recorder) WaitForMessage(t testing.TB) mail.Message {
 	t.Helper()
+	return receiveWithTimeout(t, r.messages)
+}
+
+func receiveWithTimeout[T any](t testing.TB, values <-chan T) (value T) {
+	t.Helper()
 	select {
-	case message := <-r.messages:
-		return message
+	case value = <-values:
 	case <-time.After(receiveTimeout):
 		t.Fatalf("no mail within %s", receiveTimeout)
-		return mail.Message{}
 	}
+	return value
 }
