@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,23 +9,20 @@ import { toApiError } from '../../../api/errors';
 import {
   AppMark,
   Button,
-  FormTextField,
-  IconButton,
   Notice,
   Screen,
   Text,
 } from '../../../components/common';
+import { EmailField } from '../../../components/staff/EmailField';
+import { PasswordField } from '../../../components/staff/PasswordField';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useSignIn } from '../../../queries/staffSession';
 import { useStaffSessionStore } from '../../../stores/staffSessionStore';
 import { spacing } from '../../../theme';
+import { emailSchema } from '../../../utils/emailSchema';
 
 const credentialsSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .min(1, 'required')
-    .regex(/^\S+@\S+$/, 'invalid_email'),
+  email: emailSchema,
   password: z.string().min(1, 'required'),
 });
 
@@ -37,7 +33,6 @@ export function SignInForm() {
   const { status, session } = useStaffSessionStore();
   const isExpired = status === 'expired';
   const signIn = useSignIn();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: {
@@ -63,39 +58,21 @@ export function SignInForm() {
           message={t('staff.signIn.inputKept')}
         />
       )}
-      <FormTextField
+      <EmailField
         control={control}
         name="email"
-        label={t('staff.signIn.email')}
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="username"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
         label={t('staff.signIn.password')}
-        secureTextEntry={!isPasswordVisible}
-        autoCapitalize="none"
         autoComplete="current-password"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submit}
-        trailing={
-          <IconButton
-            icon={isPasswordVisible ? 'visibility-off' : 'visibility'}
-            label={t(
-              isPasswordVisible
-                ? 'staff.signIn.hidePassword'
-                : 'staff.signIn.showPassword',
-            )}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
       />
       {signIn.error && <SignInError error={signIn.error} />}
       <Button
