@@ -6,6 +6,8 @@ import (
 	"errors"
 	"io"
 	"time"
+
+	"github.com/gabriel-vasile/mimetype"
 )
 
 const (
@@ -25,17 +27,18 @@ type Info struct {
 
 // Inspect returns the format and duration of content, or ErrUnsupported.
 func Inspect(content *io.SectionReader) (Info, error) {
-	var header [id3HeaderBytes]byte
-	if _, err := content.ReadAt(header[:], 0); err != nil {
+	mediaType, err := mimetype.DetectReader(io.NewSectionReader(content, 0, content.Size()))
+	if err != nil {
 		return Info{}, ErrUnsupported
 	}
 
 	var info Info
-	if string(header[4:8]) == "ftyp" {
+	switch {
+	case isMP4(content):
 		info = Info{Extension: ".m4a", Duration: measureM4A(content)}
-	} else {
-		tagBytes := getID3TagSize(header)
-		info = Info{Extension: ".mp3", Duration: measureMP3(io.NewSectionReader(content, tagBytes, max(0, content.Size()-tagBytes)))}
+	// An MP3 that starts with padding has no signature. WAV and video files can hold MP3 frames too.
+	case mediaType.Is("audio/mpeg"), mediaType.Is("application/octet-stream"):
+		info = Info{Extension: ".mp3", Duration: measureMP3(skipID3Tag(content))}
 	}
 	if info.Duration < minDuration || info.Duration > maxDuration {
 		return Info{}, ErrUnsupported

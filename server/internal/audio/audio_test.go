@@ -5,6 +5,7 @@ import (
 	"io"
 	"math/rand/v2"
 	"os"
+	"path/filepath"
 	"slices"
 	"testing"
 
@@ -18,6 +19,13 @@ import (
 func readSeedFile(t testing.TB, name string) []byte {
 	t.Helper()
 	content, err := os.ReadFile(towntest.GetSeedPath(name))
+	require.NoError(t, err)
+	return content
+}
+
+func readFixture(t testing.TB, name string) []byte {
+	t.Helper()
+	content, err := os.ReadFile(filepath.Join("testdata", name))
 	require.NoError(t, err)
 	return content
 }
@@ -46,6 +54,52 @@ func TestInspect_MeasuresRecording(t *testing.T) {
 	}
 }
 
+func TestInspect_MeasuresEachLayoutThatEncodersWrite(t *testing.T) {
+	for _, name := range []string{
+		"variable-bit-rate.mp3", "no-frame-count.mp3", "index-last.m4a", "fragmented.m4a", "fragmented-after-index.m4a",
+	} {
+		t.Run(name, func(t *testing.T) {
+			info, err := inspect(readFixture(t, name))
+
+			require.NoError(t, err)
+			assert.Equal(t, filepath.Ext(name), info.Extension)
+			assert.InDelta(t, 3, info.Duration.Seconds(), 0.2)
+		})
+	}
+}
+
+func TestInspect_RejectsOtherContainersAndCodecs(t *testing.T) {
+	for _, name := range []string{"opus.mp4", "mp3-in.wav", "video-with-mp3.mpg"} {
+		t.Run(name, func(t *testing.T) {
+			_, err := inspect(readFixture(t, name))
+
+			assert.ErrorIs(t, err, audio.ErrUnsupported)
+		})
+	}
+}
+
+func TestInspect_RejectsTruncatedRecording(t *testing.T) {
+	for _, name := range []string{"variable-bit-rate.mp3", "index-last.m4a", "fragmented.m4a"} {
+		t.Run(name, func(t *testing.T) {
+			content := readFixture(t, name)
+
+			_, err := inspect(content[:len(content)*3/4])
+
+			assert.ErrorIs(t, err, audio.ErrUnsupported)
+		})
+	}
+}
+
+func TestInspect_RejectsFragmentWithImplausibleSampleCount(t *testing.T) {
+	content := readFixture(t, "fragmented.m4a")
+	const noFlagsAndMaxSampleCount = "trun\x00\x00\x00\x00\xff\xff\xff\xff"
+	copy(content[bytes.Index(content, []byte("trun")):], noFlagsAndMaxSampleCount)
+
+	_, err := inspect(content)
+
+	assert.ErrorIs(t, err, audio.ErrUnsupported)
+}
+
 func TestInspect_RejectsOtherContent(t *testing.T) {
 	m4a := readSeedFile(t, "water-outage.m4a")
 	noise := make([]byte, 1<<20)
@@ -59,7 +113,6 @@ func TestInspect_RejectsOtherContent(t *testing.T) {
 		"PNG":                    readSeedFile(t, "hazard-map-earthquake.png"),
 		"noise after an ID3 tag": append([]byte("ID3\x04\x00\x00\x00\x00\x00\x00"), noise...),
 		"ID3 tag beyond the end": []byte("ID3\x04\x00\x00\x7f\x7f\x7f\x7f"),
-		"truncated M4A":          m4a[:len(m4a)/2],
 		"M4A box of size zero": slices.Concat(m4a[:bytes.Index(m4a, []byte("trak"))-4],
 			[]byte("\x00\x00\x00\x01trak"), make([]byte, 8), m4a[bytes.Index(m4a, []byte("trak"))+12:]),
 		"MP4 video": bytes.Replace(m4a, []byte("soun"), []byte("vide"), 1),
@@ -73,7 +126,8 @@ func TestInspect_RejectsOtherContent(t *testing.T) {
 }
 
 func FuzzInspect(f *testing.F) {
-	f.Add(readSeedFile(f, "earthquake.mp3")[:4096])
+	f.Add(readFixture(f, "variable-bit-rate.mp3"))
+	f.Add(readFixture(f, "fragmented-after-index.m4a"))
 	m4a := readSeedFile(f, "water-outage.m4a")
 	emptyMediaData := "\x00\x00\x00\x08mdat"
 	f.Add(append(bytes.Clone(m4a[:bytes.Index(m4a, []byte("mdat"))-4]), emptyMediaData...))

@@ -2,27 +2,45 @@ package audio
 
 import (
 	"io"
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/abema/go-mp4"
 )
 
-// measureM4A returns the duration in the movie header, or 0 for a file that is
-// truncated, has video, or has no sound. Recorders write various brands, so
-// the tracks decide and the brand does not.
+// playableCodecs holds the sample entry types of AAC and Apple Lossless.
+var playableCodecs = []string{"mp4a", "alac"}
+
+func isMP4(content *io.SectionReader) bool {
+	box, err := mp4.ReadBoxInfo(io.NewSectionReader(content, 0, content.Size()))
+	return err == nil && box.Type == mp4.BoxTypeFtyp()
+}
+
+// measureM4A returns 0 for a file that is truncated, has video, or has no sound
+// in an M4A codec. Recorders write various brands, so the tracks decide and
+// the brand does not.
 func measureM4A(content *io.SectionReader) time.Duration {
-	if !hasCompleteMediaData(content) || !hasOnlySoundTracks(content) {
+	if !hasCompleteMediaData(content) || hasVideo(content) || !hasPlayableSound(content) {
 		return 0
 	}
-	headers := extractPayloads[*mp4.Mvhd](content, mp4.BoxPath{mp4.BoxTypeMoov(), mp4.BoxTypeMvhd()})
-	if len(headers) != 1 || headers[0].Timescale == 0 {
-		return 0
+	measureSeconds := readMovieSeconds
+	if len(extractBoxes(content, "moof")) > 0 {
+		measureSeconds = measureFragmentedSeconds
 	}
-	seconds := float64(headers[0].GetDuration()) / float64(headers[0].Timescale)
+	seconds := measureSeconds(content)
 	if seconds > maxDuration.Seconds() {
 		return 0
 	}
 	return time.Duration(seconds * float64(time.Second))
+}
+
+func readMovieSeconds(content *io.SectionReader) float64 {
+	headers := extractPayloads[*mp4.Mvhd](content, nil, "moov/mvhd")
+	if len(headers) != 1 || headers[0].Timescale == 0 {
+		return 0
+	}
+	return float64(headers[0].GetDuration()) / float64(headers[0].Timescale)
 }
 
 func hasCompleteMediaData(content *io.SectionReader) bool {
@@ -39,23 +57,31 @@ func hasCompleteMediaData(content *io.SectionReader) bool {
 	return hasMediaData
 }
 
-func hasOnlySoundTracks(content *io.SectionReader) bool {
-	path := mp4.BoxPath{mp4.BoxTypeMoov(), mp4.BoxTypeTrak(), mp4.BoxTypeMdia(), mp4.BoxTypeHdlr()}
-	var hasSound bool
-	for _, handler := range extractPayloads[*mp4.Hdlr](content, path) {
-		switch string(handler.HandlerType[:]) {
-		case "vide":
-			return false
-		case "soun":
-			hasSound = true
-		}
-	}
-	return hasSound
+func hasVideo(content *io.SectionReader) bool {
+	return slices.ContainsFunc(extractPayloads[*mp4.Hdlr](content, nil, "moov/trak/mdia/hdlr"), func(handler *mp4.Hdlr) bool {
+		return string(handler.HandlerType[:]) == "vide"
+	})
 }
 
-// extractPayloads returns the boxes at path, or none if the file is malformed.
-func extractPayloads[Payload mp4.IBox](content *io.SectionReader, path mp4.BoxPath) []Payload {
-	boxes, err := mp4.ExtractBoxWithPayload(content, nil, path)
+func hasPlayableSound(content *io.SectionReader) bool {
+	return slices.ContainsFunc(playableCodecs, func(codec string) bool {
+		return len(extractBoxes(content, "moov/trak/mdia/minf/stbl/stsd/"+codec)) > 0
+	})
+}
+
+// extractBoxes returns the boxes at path, or none if the file is malformed.
+func extractBoxes(content *io.SectionReader, path string) []*mp4.BoxInfo {
+	boxes, err := mp4.ExtractBox(content, nil, parseBoxPath(path))
+	if err != nil {
+		return nil
+	}
+	return boxes
+}
+
+// extractPayloads decodes the boxes at path below parent, which is nil for the
+// whole file. It returns none if the file is malformed.
+func extractPayloads[Payload mp4.IBox](content *io.SectionReader, parent *mp4.BoxInfo, path string) []Payload {
+	boxes, err := mp4.ExtractBoxWithPayload(content, parent, parseBoxPath(path))
 	if err != nil {
 		return nil
 	}
@@ -66,4 +92,13 @@ func extractPayloads[Payload mp4.IBox](content *io.SectionReader, path mp4.BoxPa
 		}
 	}
 	return payloads
+}
+
+// parseBoxPath reads box types separated by slashes, such as "moov/mvhd".
+func parseBoxPath(path string) mp4.BoxPath {
+	var boxPath mp4.BoxPath
+	for boxType := range strings.SplitSeq(path, "/") {
+		boxPath = append(boxPath, mp4.StrToBoxType(boxType))
+	}
+	return boxPath
 }
