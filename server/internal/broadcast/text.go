@@ -26,14 +26,14 @@ func trimTranslations(translations Translations) Translations {
 }
 
 // removeOutdatedTranslations returns the translations of edited without those
-// that stayed the same while the Japanese text changed. The editor may confirm
-// that such a translation is still correct.
+// whose title or body stayed the same while the Japanese one changed. The editor
+// may confirm that such a translation is still correct.
 func removeOutdatedTranslations(stored Broadcast, edited Input, confirmed []language.Code) Translations {
 	current := Translations{}
 	for code, text := range edited.Translations {
 		previous := stored.Translations[code]
 		isOutdated := (edited.BodyJa != stored.BodyJa && text.Body == previous.Body) ||
-			(edited.TitleJa != stored.TitleJa && text == previous)
+			(edited.TitleJa != stored.TitleJa && text.Title == previous.Title)
 		if !isOutdated || slices.Contains(confirmed, code) {
 			current[code] = text
 		}

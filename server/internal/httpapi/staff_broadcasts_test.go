@@ -180,6 +180,18 @@ func TestUpdateBroadcast_RemovesOutdatedTranslations(t *testing.T) {
 	}
 }
 
+func TestUpdateBroadcast_RemovesTranslationWhoseTitleAloneIsOutdated(t *testing.T) {
+	fixture := newBroadcastFixture(t)
+	published := fixture.publish()
+	update := newBroadcastUpdate(published)
+	update.TitleJa, update.BodyJa = "断水の中止", "断水は中止します。"
+	update.Translations = &api.LocalizedTextMap{"en": {Title: published.Translations["en"].Title, Body: "It is cancelled."}}
+
+	edited := fixture.update(published.ID, update)
+
+	assert.Empty(t, edited.Translations)
+}
+
 func TestUpdateBroadcast_KeepsOmittedTranslationsOfUnchangedText(t *testing.T) {
 	fixture := newBroadcastFixture(t)
 	published := fixture.publish()
