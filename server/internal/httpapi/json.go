@@ -17,16 +17,17 @@ import (
 const maxJSONBodyBytes = 256 << 10
 
 // readJSON decodes the request body into destination. On failure it writes
-// the error response and returns false.
-func readJSON(w http.ResponseWriter, r *http.Request, destination any) bool {
-	err := decodeJSON(http.MaxBytesReader(w, r.Body, maxJSONBodyBytes), destination)
+// the error response and returns false. requiredProperties names those whose
+// zero value is a valid instruction, so that validation cannot see their absence.
+func readJSON(w http.ResponseWriter, r *http.Request, destination any, requiredProperties ...string) bool {
+	err := decodeJSON(http.MaxBytesReader(w, r.Body, maxJSONBodyBytes), destination, requiredProperties...)
 	if err != nil {
 		writeError(w, r, err)
 	}
 	return err == nil
 }
 
-func decodeJSON(body io.Reader, destination any) error {
+func decodeJSON(body io.Reader, destination any, requiredProperties ...string) error {
 	content, err := io.ReadAll(body)
 	if err != nil {
 		return toBodyError(err)
@@ -42,6 +43,22 @@ func decodeJSON(body io.Reader, destination any) error {
 	}
 	if err != nil {
 		return apperror.Malformed("cannot decode the JSON body: %v", err)
+	}
+	return checkPropertiesPresent(content, requiredProperties)
+}
+
+func checkPropertiesPresent(content []byte, names []string) error {
+	if len(names) == 0 {
+		return nil
+	}
+	var properties map[string]any
+	if err := json.Unmarshal(content, &properties); err != nil {
+		return apperror.Malformed("the body is not a JSON object: %v", err)
+	}
+	for _, name := range names {
+		if properties[name] == nil {
+			return apperror.InvalidField(name, apperror.FieldRequired)
+		}
 	}
 	return nil
 }

@@ -54,7 +54,7 @@ func (s *Server) DeleteShelter(w http.ResponseWriter, r *http.Request, id api.ID
 
 func (s *Server) SetShelterStatus(w http.ResponseWriter, r *http.Request) {
 	var body api.ShelterStatusInput
-	if !readJSON(w, r, &body) {
+	if !readJSON(w, r, &body, "isOpen") {
 		return
 	}
 	input := shelter.StatusInput{ShelterIDs: body.ShelterIds, IsOpen: body.IsOpen, Occupancy: (*shelter.Occupancy)(body.Occupancy)}

@@ -101,3 +101,14 @@ func TestImportShelters_LeavesOutSkippedRows(t *testing.T) {
 	require.Len(t, shelters, 1)
 	assert.Equal(t, "楢戸公園", shelters[0].NameJa)
 }
+
+func TestSetShelterStatus_RequiresIsOpen(t *testing.T) {
+	instance := apptest.Start(t)
+	stored := sheltertest.Create(t, instance.Server.DB, sheltertest.BuildDetails())
+	body := map[string]any{"shelterIds": []uuid.UUID{stored.ID}, "occupancy": "crowded"}
+
+	response := instance.SignIn(staff.RoleEditor).Post("/staff/shelters/status", body)
+
+	problem := response.RequireProblem(http.StatusUnprocessableEntity, "validation_failed")
+	assert.Equal(t, []api.FieldError{{Field: "isOpen", Code: "required"}}, *problem.Errors)
+}
