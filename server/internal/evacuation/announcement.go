@@ -24,9 +24,6 @@ func (t transition) buildAnnouncement(shelters []shelter.Shelter) wording.Announ
 		return key.hazard == hazard && slices.Contains(t.action.DistrictIDs, key.districtID)
 	}
 	isUnchanged := func(key target) bool { return !isChanged(key) }
-	isSkipped := func(key target) bool {
-		return key.hazard == hazard && slices.Contains(t.command.DistrictIDs, key.districtID) && isUnchanged(key)
-	}
 
 	switch t.action.Kind {
 	case Lift:
@@ -43,8 +40,22 @@ func (t transition) buildAnnouncement(shelters []shelter.Shelter) wording.Announ
 			Order:     wording.Order{Level: t.action.Level, Hazard: hazard, DistrictIDs: t.action.DistrictIDs},
 			Change:    t.getLevelChange(),
 			Shelters:  t.listRecommendedShelters(shelters),
-			Remaining: t.after.summarizeOrders(isSkipped),
+			Remaining: t.after.summarizeOrders(t.mustRepeatOrder),
 		}
+	}
+}
+
+// mustRepeatOrder selects the orders that an issuance names besides its own, in the districts of
+// its command: one that it skipped, and a higher level of another hazard. Residents would
+// otherwise read "get ready" where they have been told to leave.
+func (t transition) mustRepeatOrder(key target) bool {
+	switch {
+	case !slices.Contains(t.command.DistrictIDs, key.districtID):
+		return false
+	case key.hazard == t.action.Hazard:
+		return !slices.Contains(t.action.DistrictIDs, key.districtID)
+	default:
+		return t.after.GetLevel(key.hazard, key.districtID) > t.action.Level
 	}
 }
 

@@ -100,6 +100,16 @@ func (s *Service) Execute(ctx context.Context, tx *postgres.Tx, actor audit.Acto
 	return Result{BroadcastID: action.BroadcastID, State: after}, s.Changes.Announce(ctx, tx, change.EvacuationOrders)
 }
 
+// CheckBroadcastEditable refuses the broadcast of an order that is active or that a retraction
+// can restore, because residents would then follow the edited text.
+func CheckBroadcastEditable(ctx context.Context, querier postgres.Querier, broadcastID uuid.UUID) error {
+	state, err := LoadState(ctx, querier)
+	if err != nil || !state.canApply(broadcastID) {
+		return err
+	}
+	return apperror.Conflict("order_active", "broadcast %s announces an evacuation order that has not been lifted", broadcastID)
+}
+
 func (s *Service) planTransition(ctx context.Context, querier postgres.Querier, command Command) (transition, wording.OrderTexts, error) {
 	before, err := LoadState(ctx, querier)
 	if err != nil {

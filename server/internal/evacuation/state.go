@@ -129,6 +129,17 @@ func (s State) GetLevel(hazard shelter.Hazard, districtID string) int {
 	return 0
 }
 
+// canApply reports whether the order of a broadcast is active, or would be after retractions.
+func (s State) canApply(broadcastID uuid.UUID) bool {
+	isOfBroadcast := func(index int) bool { return s.actions[index].BroadcastID == broadcastID }
+	for _, state := range s.targets {
+		if slices.ContainsFunc(state.orderStack, isOfBroadcast) {
+			return true
+		}
+	}
+	return false
+}
+
 // ListOrders returns the active orders: the highest level first, then the newest.
 func (s State) ListOrders() []Order {
 	var orders []Order

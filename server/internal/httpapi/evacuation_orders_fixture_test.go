@@ -130,3 +130,11 @@ func (f *orderFixture) withdrawBroadcast(id uuid.UUID) apptest.Response {
 	f.t.Helper()
 	return f.officer.Post("/staff/broadcasts/"+id.String()+"/withdraw", nil)
 }
+
+func (f *orderFixture) editBroadcast(id uuid.UUID) apptest.Response {
+	f.t.Helper()
+	stored := apptest.Decode[api.StaffBroadcast](f.officer.Get(getStaffBroadcastPath(id)), http.StatusOK)
+	update := newBroadcastUpdate(stored)
+	update.BodyJa = "この情報は終了しました。"
+	return f.officer.Put(getStaffBroadcastPath(id), update)
+}

@@ -103,6 +103,19 @@ func TestIssueOrder_KeepsAndNamesAHigherLevel(t *testing.T) {
 	assert.Contains(t, body, "Level 4, Evacuation order (landslide): Honmachi")
 }
 
+func TestIssueOrder_NamesAHigherLevelOfAnotherHazardInItsDistricts(t *testing.T) {
+	f := newOrderFixture(t)
+	floodOrder := buildIssueInput(4, "honmachi", "narato")
+	floodOrder.Hazard = "flood"
+	f.issueInput(floodOrder)
+
+	broadcastID := f.issueOrder(3, "honmachi")
+
+	const expectedEnding = `remain in force:\nLevel 4, Evacuation order \(flood\): Honmachi$`
+	assert.Regexp(t, expectedEnding, f.getEnglishBody(broadcastID))
+	assert.Regexp(t, expectedEnding, f.sender.Sent()[1].GetText(language.English).Body)
+}
+
 func TestIssueOrder_SaysThatTheLevelWasRaised(t *testing.T) {
 	f := newOrderFixture(t)
 	f.issueOrder(3, "honmachi")
@@ -267,6 +280,25 @@ func TestWithdrawBroadcast_RejectsAnActiveOrder(t *testing.T) {
 
 	response.RequireProblem(http.StatusConflict, "order_active")
 	assert.EqualValues(t, "published", f.getBroadcast(broadcastID).Status)
+}
+
+func TestUpdateBroadcast_RejectsAnOrderThatIsActiveOrCanBeRestored(t *testing.T) {
+	f := newOrderFixture(t)
+	restorableID, activeID := f.issueOrder(3, "honmachi"), f.issueOrder(4, "honmachi")
+
+	for _, id := range []uuid.UUID{restorableID, activeID} {
+		f.editBroadcast(id).RequireProblem(http.StatusConflict, "order_active")
+	}
+}
+
+func TestUpdateBroadcast_AcceptsALiftedOrder(t *testing.T) {
+	f := newOrderFixture(t)
+	broadcastID := f.issueOrder(4, "honmachi")
+	f.liftOrder("ended", "honmachi")
+
+	response := f.editBroadcast(broadcastID)
+
+	assert.Equal(t, http.StatusOK, response.Status)
 }
 
 func TestListStaffOrders_ReportsNoDeviceCountBeforeDelivery(t *testing.T) {

@@ -9,6 +9,7 @@ import (
 	"machikoe/server/internal/apperror"
 	"machikoe/server/internal/audit"
 	"machikoe/server/internal/broadcast"
+	"machikoe/server/internal/evacuation"
 	"machikoe/server/internal/httpapi/api"
 	"machikoe/server/internal/language"
 	"machikoe/server/internal/postgres"
@@ -69,6 +70,9 @@ func (s *Server) UpdateBroadcast(w http.ResponseWriter, r *http.Request, id api.
 		return
 	}
 	s.serveBroadcastWrite(w, r, http.StatusOK, body, func(ctx context.Context, tx *postgres.Tx, actor audit.Actor) (broadcast.Broadcast, error) {
+		if err := evacuation.CheckBroadcastEditable(ctx, tx, id); err != nil {
+			return broadcast.Broadcast{}, err
+		}
 		return s.Broadcasts.Update(ctx, tx, actor, id, broadcast.Edit{
 			Input: broadcast.Input{
 				TitleJa:      body.TitleJa,

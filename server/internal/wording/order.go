@@ -72,7 +72,7 @@ type Issuance struct {
 	Order    Order
 	Change   LevelChange
 	Shelters []shelter.Shelter
-	// Remaining holds the orders that the Issuance leaves as they are.
+	// Remaining holds the other orders that residents of these districts must still follow.
 	Remaining []Order
 }
 
@@ -98,13 +98,12 @@ func (i Issuance) renderBroadcast(r renderer) broadcast.Text {
 }
 
 func (i Issuance) renderNotification(r renderer) broadcast.Text {
-	return broadcast.Text{
-		Title: i.renderTitle(r),
-		Body: r.format("order.notification", values{
-			"districts": r.formatDistricts(i.Order.DistrictIDs),
-			"action":    r.messages[getActionKey(i.Order.Hazard, i.Order.Level)],
-		}),
-	}
+	lines := []string{r.format("order.notification", values{
+		"districts": r.formatDistricts(i.Order.DistrictIDs),
+		"action":    r.messages[getActionKey(i.Order.Hazard, i.Order.Level)],
+	})}
+	lines = append(lines, r.listRemainingLines(i.Remaining)...)
+	return broadcast.Text{Title: i.renderTitle(r), Body: joinLines(lines...)}
 }
 
 func (i Issuance) renderTitle(r renderer) string {

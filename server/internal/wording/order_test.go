@@ -82,7 +82,7 @@ func TestRenderOrder_EveryActionFitsWith40DistrictsAnd60Shelters(t *testing.T) {
 		for _, level := range levels {
 			orders := []wording.Order{buildOrder(level, hazard, ids...)}
 			for name, announcement := range map[string]wording.Announcement{
-				"issue":   wording.Issuance{Order: orders[0], Shelters: buildShelters(60)},
+				"issue":   wording.Issuance{Order: orders[0], Shelters: buildShelters(60), Remaining: remaining},
 				"raise":   wording.Issuance{Order: orders[0], Shelters: buildShelters(60), Change: wording.Raised},
 				"lower":   wording.Issuance{Order: orders[0], Shelters: buildShelters(60), Change: wording.Lowered},
 				"lift":    wording.Lifting{Hazard: hazard, Lifted: orders, Remaining: remaining},
