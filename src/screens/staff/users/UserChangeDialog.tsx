@@ -45,9 +45,12 @@ export function UserChangeDialog({
       isVisible
       isDestructive={change === 'deactivate'}
       title={t(`staffAccounts.changes.${change}.title`)}
-      message={t(`staffAccounts.changes.${change}.message`, {
-        email: user.email,
-      })}
+      // With large text, an error below the message would be out of view.
+      message={
+        updateUser.isError
+          ? undefined
+          : t(`staffAccounts.changes.${change}.message`, { email: user.email })
+      }
       confirmLabel={t(`staffAccounts.changes.${change}.confirm`)}
       isBusy={updateUser.isPending}
       onConfirm={() =>
