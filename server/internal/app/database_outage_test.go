@@ -110,7 +110,7 @@ func TestDatabaseOutage_ServesCachedReadsAsStale(t *testing.T) {
 }
 
 func TestDatabaseOutage_AnswersUncachedReadsWith503InsteadOfEmptyLists(t *testing.T) {
-	runForEachDatabaseOutage(t, func(t *testing.T, fixture databaseFixture) {
+	runForEachDatabaseOutage(t, func(_ *testing.T, fixture databaseFixture) {
 		fixture.interruptForOneMinute()
 
 		for _, response := range fixture.getConcurrently(cachedPaths) {

@@ -109,3 +109,16 @@ func TestStaffOperations_AcceptTheirRole(t *testing.T) {
 		assert.NotContains(t, []int{http.StatusUnauthorized, http.StatusForbidden}, status, operation.ID)
 	}
 }
+
+func TestStaffReads_RefuseHeadRequestWithoutToken(t *testing.T) {
+	instance := apptest.Start(t)
+	isStaffRead := func(operation openapitest.Operation) bool {
+		return operation.IsProtected() && operation.Method == http.MethodGet
+	}
+
+	for _, operation := range openapitest.FilterOperations(t, isStaffRead) {
+		operation.Method = http.MethodHead
+
+		assert.Equal(t, http.StatusUnauthorized, operation.NewRequest("").Send(t, instance.URL), operation.ID)
+	}
+}

@@ -4,6 +4,7 @@ import (
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
 
 	"machikoe/server/internal/apperror"
 	"machikoe/server/internal/httpapi/api"
@@ -17,7 +18,7 @@ func (s *Server) NewHandler() (http.Handler, error) {
 	}
 
 	router := chi.NewRouter()
-	router.Use(s.Metrics.ObserveRequests, recoverPanics, setDefaultHeaders, checkRequest, limitDuration)
+	router.Use(s.Metrics.ObserveRequests, recoverPanics, setDefaultHeaders, checkRequest, limitDuration, middleware.GetHead)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		writeError(w, r, apperror.NotFound("no such route"))
 	})

@@ -112,8 +112,7 @@ func WriteRaw(t testing.TB, baseURL, content string) net.Conn {
 // ReadStatus returns the status of the next response on conn.
 func ReadStatus(t testing.TB, conn net.Conn) int {
 	t.Helper()
-	response, err := http.ReadResponse(bufio.NewReader(conn), nil)
+	response, err := http.ReadResponse(bufio.NewReader(conn), nil) //nolint:bodyclose // Close would wait for the body, which HEAD omits.
 	require.NoError(t, err)
-	defer response.Body.Close()
 	return response.StatusCode
 }
