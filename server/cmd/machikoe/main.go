@@ -19,6 +19,7 @@ const usage = `Usage: machikoe COMMAND
   migrate                         Apply the pending database migrations
   create-admin --email ADDRESS    Create an admin
   reset-password --email ADDRESS  Set an account's password and end its sessions
+  revoke-notifications            After a restore: cancel every pending or listed notification
 
 create-admin and reset-password read the password from standard input.
 Settings are environment variables; see .env.example.`
@@ -46,6 +47,8 @@ func run(args []string) error {
 		return createAdmin(context.Background(), args[1:], os.Stdin)
 	case "reset-password":
 		return resetPassword(context.Background(), args[1:], os.Stdin)
+	case "revoke-notifications":
+		return revokeNotifications(context.Background())
 	case "help", "-h", "--help":
 		fmt.Println(usage)
 		return nil
