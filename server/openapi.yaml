@@ -845,6 +845,9 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Broadcast' } }
         nextCursor: { type: string, nullable: true }
+        recentRevision:
+          type: string
+          description: On the unfiltered first page only. It changes whenever any of the newest 100 broadcasts does.
     WithdrawnBroadcastList:
       type: object
       required: [items]
