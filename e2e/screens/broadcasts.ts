@@ -7,14 +7,15 @@ import {
   withdrawBroadcast,
 } from '../broadcastSteps';
 import {
-  createIdempotencyParams,
   type Device,
   expect,
   getData,
   publishBroadcast,
   type ScreenState,
 } from '../support';
+import { issueOrder } from '../support/orders';
 
+const PENDING_BROADCAST_ID = randomUUID();
 const list = { name: 'BroadcastList' };
 const getRetryButton = ({ page, t }: Device) =>
   page.getByRole('button', { name: t('common.retry') });
@@ -115,15 +116,7 @@ export const screenStates: ScreenState[] = [
     seed: 'minimal',
     async arrange({ staffApi }) {
       for (const level of [3, 4] as const) {
-        await staffApi.POST('/staff/evacuation-orders', {
-          params: createIdempotencyParams(),
-          body: {
-            level,
-            hazard: 'flood',
-            districtIds: ['honmachi'],
-            shelterIds: [],
-          },
-        });
+        await issueOrder(staffApi, { level, shelterIds: [] });
       }
       const { items } = await getData(staffApi.GET('/broadcasts'));
       return getDetailRoute(items.at(-1)?.id ?? '');
@@ -150,5 +143,22 @@ export const screenStates: ScreenState[] = [
     deviceOptions: { isOnline: false },
     route: getDetailRoute(randomUUID()),
     getReadyElement: getRetryButton,
+  },
+  {
+    name: 'detail-loading',
+    route: getDetailRoute(PENDING_BROADCAST_ID),
+    responses: { [`/broadcasts/${PENDING_BROADCAST_ID}`]: 'pending' },
+    getReadyElement: getLoadingIndicator,
+  },
+  {
+    name: 'detail-order',
+    seed: 'minimal',
+    async arrange({ staffApi }) {
+      await issueOrder(staffApi);
+      const { items } = await getData(staffApi.GET('/broadcasts'));
+      return getDetailRoute(items[0]?.id ?? '');
+    },
+    deviceOptions: { locationPermission: 'granted' },
+    getReadyElement: ({ page }) => page.getByText(/\d\sm/),
   },
 ];

@@ -111,6 +111,25 @@ const states: ScreenState[] = [
     getReadyElement: ({ page, t }) =>
       page.getByText(t('hazardMaps.viewer.renderFailed'), { exact: true }),
   },
+  {
+    name: 'list-error',
+    route: LIST,
+    responses: { '/hazard-maps': 503 },
+    getReadyElement: getRetryButton,
+  },
+  {
+    name: 'viewer-first-launch-offline',
+    route: LANDSLIDE,
+    deviceOptions: { isOnline: false },
+    getReadyElement: getRetryButton,
+  },
+  {
+    name: 'viewer-unpublished',
+    route: LANDSLIDE,
+    responses: { '/hazard-maps': { json: { items: [] } } },
+    getReadyElement: ({ page, t }) =>
+      page.getByText(t('hazardMaps.viewer.unpublished')),
+  },
 ];
 
 export const screenStates: ScreenState[] = states.map(state => ({

@@ -1,3 +1,7 @@
+import {
+  buildWeatherNotice,
+  buildWeatherReport,
+} from '../../test/factories/weather';
 import { type Device, expect, type ScreenState } from '../support';
 
 const PUBLIC_PATHS = [
@@ -49,5 +53,20 @@ export const screenStates: ScreenState[] = [
     name: 'offline-first-launch',
     deviceOptions: { isOnline: false },
     getReadyElement: getOfflineBar,
+  },
+  {
+    name: 'weather-warning',
+    responses: {
+      '/weather': {
+        json: buildWeatherReport({ items: [buildWeatherNotice()] }),
+      },
+    },
+    getReadyElement: ({ page, t }) =>
+      page.getByText(t('weather.tile.warningCount', { count: 1 })),
+  },
+  {
+    name: 'crash',
+    responses: { '/evacuation-orders': { json: { revision: 1, items: [{}] } } },
+    getReadyElement: ({ page, t }) => page.getByText(t('common.crash.title')),
   },
 ];

@@ -5,14 +5,12 @@ const alertCheck = { name: 'AlertCheck' };
 export const screenStates: ScreenState[] = [
   {
     name: 'home-invitation',
-    route: { name: 'Home' },
     deviceOptions: { notificationPermission: 'undetermined' },
     getReadyElement: ({ page, t }) =>
       page.getByText(t('notifications.invitation.action')),
   },
   {
     name: 'home-denied',
-    route: { name: 'Home' },
     deviceOptions: { notificationPermission: 'denied' },
     getReadyElement: ({ page, t }) =>
       page.getByText(t('notifications.off.title')),

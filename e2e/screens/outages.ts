@@ -48,4 +48,10 @@ export const screenStates: ScreenState[] = [
     getReadyElement: ({ page, t }) =>
       page.getByText(t('outages.staleEmpty.message')),
   },
+  {
+    name: 'first-launch-offline',
+    route,
+    deviceOptions: { isOnline: false },
+    getReadyElement: ({ page, t }) => page.getByText(t('outages.unknown')),
+  },
 ];

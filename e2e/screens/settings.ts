@@ -1,4 +1,5 @@
 import type { ScreenState } from '../support';
+import { getShelterId } from '../support/orders';
 
 export const screenStates: ScreenState[] = [
   {
@@ -35,5 +36,18 @@ export const screenStates: ScreenState[] = [
     act: ({ page }) =>
       page.getByRole('button', { name: 'Japan Meteorological Agency' }).click(),
     getReadyElement: ({ page }) => page.getByText('気象庁ホームページ'),
+  },
+  {
+    name: 'favourites',
+    route: {
+      name: 'ShelterDetail',
+      params: { shelterId: getShelterId('若葉小学校') },
+    },
+    async act(device) {
+      // The star follows the back button in the header.
+      await device.page.getByRole('button').nth(1).click();
+      await device.launch({ name: 'Settings' });
+    },
+    getReadyElement: ({ page }) => page.getByText('若葉小学校'),
   },
 ];

@@ -191,4 +191,17 @@ export const screenStates: ScreenState[] = [
     getReadyElement: ({ page, t }) =>
       page.getByText(t('shelters.directions.sampleTitle')),
   },
+  {
+    ...baseState,
+    name: 'detail-not-designated',
+    route: getDetailRoute('柚木沢集会所'),
+    getReadyElement: ({ page, t }) =>
+      page.getByText(t('shelters.detail.notDesignated')),
+  },
+  {
+    ...baseState,
+    name: 'list-empty',
+    responses: { '/shelters': { json: { items: [] } } },
+    getReadyElement: ({ page, t }) => page.getByText(t('shelters.empty.none')),
+  },
 ];

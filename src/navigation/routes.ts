@@ -19,7 +19,7 @@ export interface RouteParams {
   MyDistrict: undefined;
   AlertCheck: undefined;
   NotificationPermission: undefined;
-  Shelters: { isOpenOnly?: boolean } | undefined;
+  Shelters: { isOpenOnly?: boolean; hazards?: Schemas['Hazard'][] } | undefined;
   ShelterDetail: { shelterId: string };
   HazardMaps: undefined;
   HazardMapViewer: { kind: Schemas['HazardMapKind'] };

@@ -39,7 +39,11 @@ export function formatDay(
 ): string {
   return (
     getDayName(instant, language, now) ??
-    formatDate(instant, language, now, { weekday: 'long', month: 'long' })
+    formatDate(instant, language, now, {
+      // The long form runs into the date in Japanese: 1月3日日曜日.
+      weekday: language === 'ja' ? 'short' : 'long',
+      month: 'long',
+    })
   );
 }
 

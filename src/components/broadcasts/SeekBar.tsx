@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing, useTheme } from '../../theme';
 import { formatDuration } from '../../utils/time';
-import { MAX_HEADER_FONT_SCALE, Text } from '../common';
+import { Text } from '../common';
 
 interface SeekBarProps {
   positionSec: number;
@@ -61,7 +61,7 @@ function TimeLabel({ seconds }: { seconds: number }) {
       variant="secondary"
       color="textSecondary"
       language="en"
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={styles.time}
     >
       {formatDuration(seconds)}

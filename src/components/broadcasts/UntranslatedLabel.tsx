@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { Icon, Text } from '../common';
 
 /** The compact form of TranslationNote, for rows and cards. */
 export function UntranslatedLabel() {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
 
   return (
     <View style={styles.row}>
-      <Icon name="translate" size={16} />
+      <Icon name="translate" size={16 * fontScale} />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {t('broadcasts.untranslated')}
       </Text>

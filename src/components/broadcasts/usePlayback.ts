@@ -11,6 +11,8 @@ import {
 /** In the order in which the speed button cycles through them. */
 const RATES = [1, 1.5, 0.75];
 
+export type Playback = ReturnType<typeof usePlayback>;
+
 /** Controls `track`, which loads on first use and stops when the screen loses focus. */
 export function usePlayback(track: AudioTrack) {
   const { audio } = useServices();

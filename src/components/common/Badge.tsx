@@ -1,23 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone, useFontScale, useTheme } from '../../theme';
+import {
+  radii,
+  spacing,
+  type Tone,
+  useFontScale,
+  useIsLargeText,
+  useTheme,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface BadgeProps {
   label: string;
   tone?: Tone;
+  /** Decorative: omitted with large text. */
   icon?: IconName;
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { colors } = useTheme();
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-        {icon && <Icon name={icon} size={15 * fontScale} color={tone} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} size={15 * fontScale} color={tone} />
+        )}
         <Text
           variant="caption"
           weight="semibold"

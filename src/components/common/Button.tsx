@@ -70,6 +70,7 @@ export function Button({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
+        isLargeText && styles.narrowPadding,
         background && { backgroundColor: colors[background] },
         border && [styles.bordered, { borderColor: colors[border] }],
         pressed && styles.pressed,
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  narrowPadding: { paddingHorizontal: spacing.xs },
   bordered: { borderWidth: 1 },
   label: { flexShrink: 1 },
   pressed: { opacity: 0.7 },

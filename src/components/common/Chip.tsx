@@ -6,9 +6,11 @@ import {
 } from 'react-native';
 
 import type { Language } from '../../i18n/languages';
-import { radii, sizes, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useFontScale, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const MAX_ICON_SCALE = 1.5;
 
 interface ChipProps {
   label: string;
@@ -35,6 +37,7 @@ export function Chip({
   style,
 }: ChipProps) {
   const { colors } = useTheme();
+  const iconSize = 18 * Math.min(useFontScale(), MAX_ICON_SCALE);
   const foreground = isSelected ? 'onPrimary' : 'text';
 
   return (
@@ -55,7 +58,7 @@ export function Chip({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={18} color={foreground} />}
+      {icon && <Icon name={icon} size={iconSize} color={foreground} />}
       <Text
         variant="secondary"
         weight="medium"

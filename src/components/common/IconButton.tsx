@@ -5,7 +5,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { type ColorName, radii, shadows, sizes, useTheme } from '../../theme';
+import {
+  type ColorName,
+  radii,
+  shadows,
+  sizes,
+  useIsLargeText,
+  useTheme,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconButtonProps {
@@ -32,6 +39,7 @@ export function IconButton({
   style,
 }: IconButtonProps) {
   const { colors } = useTheme();
+  const iconRatio = useIsLargeText() ? 0.7 : 0.54;
 
   return (
     <Pressable
@@ -52,7 +60,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} color={color} size={Math.round(size * 0.54)} />
+      <Icon name={icon} color={color} size={Math.round(size * iconRatio)} />
     </Pressable>
   );
 }

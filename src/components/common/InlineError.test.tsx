@@ -7,9 +7,9 @@ import { InlineError } from './InlineError';
 it('announces that the server is unreachable', async () => {
   await renderWithProviders(<InlineError onRetry={jest.fn()} />);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    "Can't reach the town's server",
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith("Can't reach the town's server", { queue: true });
 });
 
 it('names the connection instead of the server when offline', async () => {

@@ -9,12 +9,14 @@ import {
 } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
+const INVERTED_FILL_COLOR = '#FFFFFF';
+
 interface LevelBadgeProps {
   level: AlertLevel;
   size?: number;
   /** Replaces the numeral, for a notice that has a colour but no level. */
   icon?: IconName;
-  /** Swaps the colours, for use on a background of the level's colour. */
+  /** Draws the level's colour on white, for use on a background of that colour. */
   isInverted?: boolean;
 }
 
@@ -29,7 +31,7 @@ export function LevelBadge({
   const { colors, isDark } = useTheme();
   const { background, foreground } = alertColors[level];
   const [fillColor, contentColor] = isInverted
-    ? [foreground, background]
+    ? [INVERTED_FILL_COLOR, background]
     : [background, foreground];
   const needsBorder = !isInverted && level === (isDark ? 5 : 1);
 

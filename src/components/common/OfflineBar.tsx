@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing, useTheme } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from '../../theme';
 import type { Instant } from '../../utils/time';
 import { Icon } from './Icon';
-import { MAX_HEADER_FONT_SCALE } from './ScreenHeader';
 import { Text } from './Text';
 
 export function OfflineBar({ asOf }: { asOf?: Instant | null }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTimestamp } = useFormatters();
+  const isLargeText = useIsLargeText();
   useAnnouncement(t('common.offline'));
 
   return (
@@ -20,12 +25,14 @@ export function OfflineBar({ asOf }: { asOf?: Instant | null }) {
       role="status"
       style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
     >
-      <Icon name="cloud-off" size={18} color="onInverseSurface" />
+      {!isLargeText && (
+        <Icon name="cloud-off" size={18} color="onInverseSurface" />
+      )}
       <Text
-        variant="secondary"
+        variant={isLargeText ? 'caption' : 'secondary'}
         weight="medium"
         color="onInverseSurface"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
         {asOf

@@ -2,8 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Language } from '../../i18n/languages';
-import { type ColorName, sizes, spacing, useIsLargeText } from '../../theme';
+import {
+  type ColorName,
+  sizes,
+  spacing,
+  type Tone,
+  useIsLargeText,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 export interface RowContentProps {
@@ -13,10 +20,13 @@ export interface RowContentProps {
   value?: string;
   /** Decorative: omitted with large text. */
   icon?: IconName;
+  /** Draws `icon` on a tile of this tone. */
+  iconTone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
   titleColor?: ColorName;
   titleLanguage?: Language;
+  subtitleLanguage?: Language;
   isTitleStrong?: boolean;
 }
 
@@ -26,17 +36,25 @@ export function RowContent({
   subtitle,
   value,
   icon,
+  iconTone,
   leading,
   trailing,
   titleColor,
   titleLanguage,
+  subtitleLanguage,
   isTitleStrong = false,
 }: RowContentProps) {
   const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.row}>
-      {icon && !isLargeText && <Icon name={icon} color={titleColor} />}
+    <View style={[styles.row, isLargeText && styles.narrowSpacing]}>
+      {icon &&
+        !isLargeText &&
+        (iconTone ? (
+          <IconTile icon={icon} tone={iconTone} />
+        ) : (
+          <Icon name={icon} color={titleColor} />
+        ))}
       {leading}
       <View style={styles.texts}>
         <Text
@@ -47,7 +65,11 @@ export function RowContent({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary">
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            language={subtitleLanguage}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -81,6 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  narrowSpacing: { gap: spacing.sm, paddingRight: spacing.sm },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '50%' },
 });

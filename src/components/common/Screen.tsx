@@ -8,10 +8,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../queries/useIsOnline';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsLargeText, useTheme } from '../../theme';
 import type { Instant } from '../../utils/time';
 import { OfflineBar } from './OfflineBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Text } from './Text';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
@@ -28,7 +29,9 @@ interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
   scrollViewRef?: Ref<ScrollView>;
 }
 
+/** With large text, a custom header or a long title scrolls with the content. */
 export function Screen({
+  title,
   header,
   footer,
   asOf,
@@ -43,6 +46,8 @@ export function Screen({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = useScreenContentStyle({ hasFooter: Boolean(footer) });
+  const isHeadingInContent =
+    useIsLargeText() && isScrollable && !headerProps.isTitleShort;
 
   return (
     // Android draws edge to edge, so it needs the padding behaviour as iOS does.
@@ -62,7 +67,14 @@ export function Screen({
         ]}
       >
         {!isOnline && <OfflineBar asOf={asOf} />}
-        {header ?? <ScreenHeader {...headerProps} />}
+        {header ? (
+          !isHeadingInContent && header
+        ) : (
+          <ScreenHeader
+            {...headerProps}
+            title={isHeadingInContent ? undefined : title}
+          />
+        )}
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
@@ -70,6 +82,9 @@ export function Screen({
             refreshControl={refreshControl}
             contentContainerStyle={contentStyle}
           >
+            {isHeadingInContent && (
+              <ContentHeading title={title} header={header} />
+            )}
             {children}
           </ScrollView>
         ) : (
@@ -94,6 +109,20 @@ export function Screen({
   );
 }
 
+function ContentHeading({
+  title,
+  header,
+}: Pick<ScreenProps, 'title' | 'header'>) {
+  if (header) {
+    return <View style={styles.contentHeader}>{header}</View>;
+  }
+  return title ? (
+    <Text role="heading" variant="heading">
+      {title}
+    </Text>
+  ) : null;
+}
+
 /** Returns the `contentContainerStyle` for a list that fills a Screen. */
 export function useScreenContentStyle({ hasFooter = false } = {}) {
   const { bottom } = useSafeAreaInsets();
@@ -111,6 +140,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
+  contentHeader: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,7 +1,8 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { radii, shadows, spacing, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export function showToast(
   type: 'success' | 'error' = 'success',
 ): void {
   Toast.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 /** Renders the toasts. Mount it once, after the navigator. */

@@ -1,10 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import type { PublicQueryResult } from '../../queries/publicQuery';
-import { useIsOnline } from '../../queries/useIsOnline';
-import { InlineError, QueryStatus } from '../common';
+import { QueryError } from '../common';
 
 interface FeedErrorProps extends PropsWithChildren {
   query: PublicQueryResult<unknown>;
@@ -21,29 +18,18 @@ export function FeedError({
   isBackup = false,
   children,
 }: FeedErrorProps) {
-  const { t } = useTranslation();
-  const { formatTimestamp } = useFormatters();
-  const isOnline = useIsOnline();
-  const { asOf, error, isRefreshing, refresh } = query;
-  const isProviderError = error
-    ? error.code === 'upstream_unavailable'
-    : isBackup;
+  const { error } = query;
 
-  if (!isOnline || !isProviderError) {
-    return error && <QueryStatus query={query}>{children}</QueryStatus>;
+  if (!error && !isBackup) {
+    return null;
   }
+  const isServerError = error !== null && error.code !== 'upstream_unavailable';
   return (
-    <InlineError
-      title={providerErrorTitle}
-      message={
-        asOf
-          ? t('common.showingSaved', { time: formatTimestamp(asOf) })
-          : undefined
-      }
-      isRetrying={isRefreshing}
-      onRetry={refresh}
+    <QueryError
+      query={query}
+      title={isServerError ? undefined : providerErrorTitle}
     >
       {children}
-    </InlineError>
+    </QueryError>
   );
 }

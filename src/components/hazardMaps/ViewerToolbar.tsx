@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, spacing, useTheme } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { IconButton, Text } from '../common';
 import { ZoomButtons } from '../maps/ZoomButtons';
 import type { ViewerCommand, ViewerState } from './viewerMessages';
@@ -60,7 +66,8 @@ export function ViewerToolbar({ state, onCommand }: ViewerToolbarProps) {
           <Text
             variant="label"
             aria-live="polite"
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            language="en"
           >{`${pageIndex + 1} / ${pageCount}`}</Text>
           <IconButton
             icon="chevron-right"

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsReducedMotion } from '../../hooks/useIsReducedMotion';
 import { useServices } from '../../services';
 import { spacing, useTheme } from '../../theme';
 import { Button, Text } from '../common';
@@ -20,7 +21,6 @@ import type {
   MapPosition,
 } from './mapMessages';
 import { usePageCommand, useWebViewPage } from './useWebViewPage';
-import { useIsReducedMotion } from '../../hooks/useIsReducedMotion';
 import { ZoomButtons } from './ZoomButtons';
 
 export const STREET_ZOOM = 16;

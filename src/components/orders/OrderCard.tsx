@@ -7,7 +7,13 @@ import type { EvacuationOrder } from '../../api/evacuationOrders';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../i18n';
-import { alertColors, spacing, useIsLargeText, useTheme } from '../../theme';
+import {
+  alertColors,
+  spacing,
+  useIsLargeText,
+  usesLatinScript,
+  useTheme,
+} from '../../theme';
 import { getOrderAction, getOrderLevelName } from '../../town/orderWording';
 import { formatDistrictNames } from '../../town/townConfig';
 import { Card, Divider, LevelBadge, ListRow, Text } from '../common';
@@ -30,25 +36,24 @@ export function OrderCard({ order, isCompact, children }: OrderCardProps) {
 
   const { level, hazard, districtIds, issuedAt, broadcastId } = order;
   const { background, foreground } = alertColors[level];
+  const hazardName = t(`common.hazards.${hazard}`);
   const levelAndHazard = t('orders.levelAndHazard', {
     level,
-    hazard: t(`common.hazards.${hazard}`),
+    hazard: hazardName,
   });
+  // Japanese and Chinese wrap at any character, which would split the hazard's name.
+  const needsLineBreak = isLargeText && !usesLatinScript(language);
+  const districtNames = formatDistrictNames(districtIds, language);
   const levelName = getOrderLevelName(level, language);
   const action = getOrderAction(order, language);
   useAnnouncement(
-    [
-      levelAndHazard,
-      levelName,
-      formatDistrictNames(districtIds, language),
-      action,
-    ].join('. '),
+    [levelAndHazard, levelName, districtNames, action].join('. '),
   );
 
   return (
     <Card
       role="region"
-      aria-label={`${levelAndHazard} ${formatDistrictNames(districtIds, language)}`}
+      aria-label={`${levelAndHazard} ${districtNames}`}
       isPadded={false}
       style={
         level === 5 &&
@@ -58,7 +63,7 @@ export function OrderCard({ order, isCompact, children }: OrderCardProps) {
       <View
         style={[
           styles.band,
-          isCompact && styles.compactBand,
+          (isCompact || isLargeText) && styles.compactBand,
           { backgroundColor: background },
         ]}
       >
@@ -67,7 +72,9 @@ export function OrderCard({ order, isCompact, children }: OrderCardProps) {
         )}
         <View style={styles.bandTexts}>
           <Text variant="label" style={{ color: foreground }}>
-            {levelAndHazard}
+            {needsLineBreak
+              ? `${t('common.alertLevel', { level })}\n${hazardName}`
+              : levelAndHazard}
           </Text>
           <Text
             role="heading"

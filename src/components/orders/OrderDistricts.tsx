@@ -29,6 +29,8 @@ export function OrderDistricts({ order }: { order: EvacuationOrder }) {
   const otherDistrictsText = isWholeTown
     ? t('orders.wholeTown')
     : t(isMine ? 'orders.otherDistricts' : 'orders.districts', { districts });
+  // With large text the name starts its own line, so that it is not split.
+  const districtPrefix = isLargeText ? '\n' : '';
 
   return (
     <View style={styles.row}>
@@ -43,7 +45,8 @@ export function OrderDistricts({ order }: { order: EvacuationOrder }) {
         {isMine && (
           <Text variant="bodyStrong" color="emergency">
             {t('orders.yourDistrict', {
-              district: getDistrictName(myDistrictId, language),
+              district:
+                districtPrefix + getDistrictName(myDistrictId, language),
             })}
           </Text>
         )}

@@ -27,7 +27,7 @@ export function RecommendedShelter({
   const language = useLanguage();
   const { formatTimestamp } = useFormatters();
   const { colors } = useTheme();
-  const hasIcons = !useIsLargeText();
+  const isLargeText = useIsLargeText();
 
   const name = getShelterName(shelter, language);
   const { distance, direction } = describeOffset(position, shelter, language);
@@ -38,6 +38,7 @@ export function RecommendedShelter({
       : t(`shelters.staleStatus.${status}`, {
           time: formatTimestamp(staleAsOf),
         });
+  const separator = isLargeText || staleAsOf !== undefined ? '\n' : ' · ';
 
   return (
     <Card
@@ -46,7 +47,9 @@ export function RecommendedShelter({
       }
       style={[styles.button, { backgroundColor: colors.primary }]}
     >
-      {hasIcons && <Icon name="directions-walk" size={28} color="onPrimary" />}
+      {!isLargeText && (
+        <Icon name="directions-walk" size={28} color="onPrimary" />
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color="onPrimary" language={name.language}>
           {name.text}
@@ -57,10 +60,10 @@ export function RecommendedShelter({
           </Text>
         )}
         <Text variant="secondary" weight="medium" color="onPrimary">
-          {[statusText, distance, direction].join(' · ')}
+          {`${statusText}${separator}${distance} · ${direction}`}
         </Text>
       </View>
-      {hasIcons && <Icon name="chevron-right" color="onPrimary" />}
+      {!isLargeText && <Icon name="chevron-right" color="onPrimary" />}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ export function ShelterGuidance({ orders }: { orders: EvacuationOrder[] }) {
   const { position } = usePosition();
 
   const isCurrent = freshness === 'current';
+  const hazards = orders.map(order => order.hazard);
   const candidates = listRecommendableShelters(shelters, orders);
   const [nearest] = position ? sortByDistance(candidates, position) : [];
 
@@ -34,7 +35,9 @@ export function ShelterGuidance({ orders }: { orders: EvacuationOrder[] }) {
       <Button
         icon="night-shelter"
         label={t('orders.shelter.seeOpen')}
-        onPress={() => navigation.navigate('Shelters', { isOpenOnly: true })}
+        onPress={() =>
+          navigation.navigate('Shelters', { isOpenOnly: true, hazards })
+        }
       />
     );
   }
@@ -45,8 +48,8 @@ export function ShelterGuidance({ orders }: { orders: EvacuationOrder[] }) {
     >
       <Button
         variant="secondary"
-        label={t('orders.shelter.seeAll')}
-        onPress={() => navigation.navigate('Shelters')}
+        label={t('orders.shelter.seeSuitable')}
+        onPress={() => navigation.navigate('Shelters', { hazards })}
       />
     </Notice>
   );

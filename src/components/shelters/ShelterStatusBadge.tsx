@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import type { ShelterStatus } from '../../shelters/shelterStatus';
 import type { Tone } from '../../theme';
 import type { Instant } from '../../utils/time';
-import { useFormatters } from '../../hooks/useFormatters';
 import { Badge } from '../common';
 
 interface ShelterStatusBadgeProps {

@@ -22,6 +22,7 @@ import { getBroadcastText } from '../../i18n/broadcastText';
 import type { PublicQueryResult } from '../../queries/publicQuery';
 import { markAsHeard } from '../../stores/heardMarksStore';
 import { spacing, useIsLargeText } from '../../theme';
+import { OrderShelterSection } from './OrderShelterSection';
 import { useIsTextEndVisible } from './useIsTextEndVisible';
 
 interface BroadcastArticleProps {
@@ -72,7 +73,9 @@ export function BroadcastArticle({ broadcast, query }: BroadcastArticleProps) {
         <BroadcastMetadata
           isStatusHidden
           broadcast={broadcast}
-          time={`${formatDateTime(airedAt)} · ${formatRelativeTime(airedAt)}`}
+          time={[formatDateTime(airedAt), formatRelativeTime(airedAt)].join(
+            isLargeText ? '\n' : ' · ',
+          )}
         />
         <View style={[styles.titleBlock, !isLargeText && styles.titleRow]}>
           {orderLevel && orderStatus === 'current' ? (
@@ -109,6 +112,7 @@ export function BroadcastArticle({ broadcast, query }: BroadcastArticleProps) {
           </Text>
         ))}
       </View>
+      {orderLevel ? <OrderShelterSection broadcastId={broadcast.id} /> : null}
       {localizedText.language !== 'ja' && (
         <Chip
           icon="translate"

@@ -30,7 +30,7 @@ export function BroadcastDetailScreen({
 
   if (query.isWithdrawn || query.isNotFound) {
     return (
-      <Screen title={title}>
+      <Screen isTitleShort title={title}>
         <EmptyState
           icon={query.isWithdrawn ? 'block' : 'search-off'}
           title={
@@ -51,11 +51,18 @@ export function BroadcastDetailScreen({
 
   if (!broadcast) {
     return (
-      <Screen title={title} onRefresh={query.refresh}>
+      <Screen isTitleShort title={title} onRefresh={query.refresh}>
         {query.isLoading ? (
           <SkeletonCards count={2} />
         ) : (
-          <QueryStatus query={query} />
+          <>
+            <QueryStatus query={query} />
+            <EmptyState
+              icon="cloud-off"
+              title={t('broadcasts.loadFailed')}
+              message={t('orders.unconfirmed.advice')}
+            />
+          </>
         )}
       </Screen>
     );
@@ -64,6 +71,7 @@ export function BroadcastDetailScreen({
   // The keys reset playback for new audio, and reading progress for new text.
   return (
     <Screen
+      isTitleShort
       title={title}
       asOf={query.asOf}
       isScrollable={false}

@@ -60,6 +60,15 @@ export function BroadcastList({
         />
       );
     }
+    if (!list.recent.data) {
+      return (
+        <EmptyState
+          icon="cloud-off"
+          title={t('orders.unconfirmed.broadcasts')}
+          message={t('orders.unconfirmed.advice')}
+        />
+      );
+    }
     return null;
   }
 

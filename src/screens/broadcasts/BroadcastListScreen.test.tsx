@@ -7,6 +7,9 @@ import {
 } from '../../../test/factories/broadcasts';
 import { renderRoute } from '../../../test/render';
 
+// A virtualised list updates itself from a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const route = { name: 'BroadcastList' };
 
 it('shows the empty state when the town has no broadcasts', async () => {

@@ -29,6 +29,7 @@ export function BroadcastListScreen() {
 
   return (
     <Screen
+      isTitleShort
       title={t('broadcasts.listTitle')}
       asOf={asOf}
       isScrollable={false}

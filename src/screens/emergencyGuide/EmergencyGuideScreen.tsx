@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  IconTile,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-} from '../../components/common';
+import { ListGroup, ListRow, Screen, Section } from '../../components/common';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing, useIsLargeText } from '../../theme';
+import { spacing } from '../../theme';
 import { EmergencyNumberCard } from './EmergencyNumberCard';
 import { type GuideTopic, topicStyles } from './guideTopics';
 
@@ -19,14 +13,14 @@ export function EmergencyGuideScreen({
   navigation,
 }: ScreenProps<'EmergencyGuide'>) {
   const { t } = useTranslation();
-  const hasIcons = !useIsLargeText();
 
   const renderTopicRow = (topic: GuideTopic) => (
     <ListRow
       key={topic}
       isTitleStrong
       title={t(`guide.topics.${topic}.title`)}
-      leading={hasIcons && <IconTile {...topicStyles[topic]} />}
+      icon={topicStyles[topic].icon}
+      iconTone={topicStyles[topic].tone}
       onPress={() => navigation.navigate('GuideTopic', { topic })}
     />
   );
@@ -52,7 +46,8 @@ export function EmergencyGuideScreen({
           isTitleStrong
           title={t('guide.cards.title')}
           subtitle={t('guide.cards.description')}
-          leading={hasIcons && <IconTile icon="translate" />}
+          icon="translate"
+          iconTone="info"
           onPress={() => navigation.navigate('PhraseCards')}
         />
       </ListGroup>
@@ -64,9 +59,8 @@ export function EmergencyGuideScreen({
           <ListRow
             isTitleStrong
             title={t('guide.alertLevels')}
-            leading={
-              hasIcons && <IconTile icon="signal-cellular-alt" tone="neutral" />
-            }
+            icon="signal-cellular-alt"
+            iconTone="neutral"
             onPress={() => navigation.navigate('AlertLevels')}
           />
           {renderTopicRow('messageBoard')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../components/common';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useFontScale, useTheme } from '../../theme';
 import { useDialNumber } from './useDialNumber';
 
 interface EmergencyNumberCardProps {
@@ -18,6 +18,7 @@ export function EmergencyNumberCard({
 }: EmergencyNumberCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const dialNumber = useDialNumber();
   const foreground = tone === 'emergency' ? 'onEmergency' : 'onPrimary';
 
@@ -31,7 +32,7 @@ export function EmergencyNumberCard({
         <Text variant="display" color={foreground} language="en">
           {number}
         </Text>
-        <Icon name="call" size={28} color={foreground} />
+        <Icon name="call" size={28 * fontScale} color={foreground} />
       </View>
       <Text variant="bodyStrong" color={foreground}>
         {label}

@@ -77,8 +77,8 @@ export function GuideTopicScreen({
         <Button
           variant="secondary"
           icon="night-shelter"
-          label={t('orders.shelter.seeAll')}
-          onPress={() => navigation.navigate('Shelters')}
+          label={t('orders.shelter.seeSuitable')}
+          onPress={() => navigation.navigate('Shelters', { hazards: [topic] })}
         />
       )}
     </Screen>

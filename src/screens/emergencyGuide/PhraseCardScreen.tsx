@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider, IconTile, Screen, Text } from '../../components/common';
 import { useLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { phrases } from './phrases';
+
+/** The poster size already exceeds body text at 200%, and the phrase must fit on one screen. */
+const MAX_POSTER_FONT_SCALE = 1.2;
 
 /** One phrase in Japanese, large enough for another person to read. */
 export function PhraseCardScreen({ route }: ScreenProps<'PhraseCard'>) {
@@ -13,18 +16,19 @@ export function PhraseCardScreen({ route }: ScreenProps<'PhraseCard'>) {
   const { icon, romaji } = phrases[phraseId];
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const secondLanguage = language === 'ja' ? 'en' : language;
 
   return (
     <Screen title={t('guide.cards.title')}>
       <Card style={styles.card}>
         <View style={styles.japanese}>
-          <IconTile icon={icon} size={88} />
+          {!isLargeText && <IconTile icon={icon} size={88} />}
           <Text
             variant="poster"
             language="ja"
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_POSTER_FONT_SCALE}
           >
             {t(`guide.phrases.${phraseId}`, { lng: 'ja' })}
           </Text>
@@ -34,10 +38,9 @@ export function PhraseCardScreen({ route }: ScreenProps<'PhraseCard'>) {
         </View>
         <Divider />
         <Text
-          variant="title"
+          variant={isLargeText ? 'heading' : 'title'}
           language={secondLanguage}
           align="center"
-          maxFontSizeMultiplier={1.5}
         >
           {t(`guide.phrases.${phraseId}`, { lng: secondLanguage })}
         </Text>

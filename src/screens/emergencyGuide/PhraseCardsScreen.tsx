@@ -23,8 +23,10 @@ export function PhraseCardsScreen({ navigation }: ScreenProps<'PhraseCards'>) {
             key={phraseId}
             isTitleStrong
             icon={phrases[phraseId].icon}
+            iconTone="info"
             title={getSingleLine(phraseId, language)}
             subtitle={getSingleLine(phraseId, subtitleLanguage)}
+            subtitleLanguage={subtitleLanguage}
             onPress={() => navigation.navigate('PhraseCard', { phraseId })}
           />
         ))}

@@ -52,7 +52,11 @@ export function HazardMapCard({
             label={t(`hazardMaps.state.${state}`)}
           />
           {published && (
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={styles.fileDetails}
+            >
               {`${formatFileSize(published.sizeBytes)} · ${t('shelters.detail.updatedAt', { time: formatTimestamp(published.updatedAt) })}`}
             </Text>
           )}
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
   body: { gap: spacing.xs, padding: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  fileDetails: { flexShrink: 1 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
-  Button,
   EmptyState,
   IconButton,
   InlineError,
@@ -18,6 +17,7 @@ import type { SavedHazardMap } from '../../queries/savedHazardMaps';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { DownloadStatus } from './DownloadStatus';
+import { UnreadableMapState } from './UnreadableMapState';
 import { useHazardMapDownload } from './useHazardMapDownload';
 
 export function HazardMapViewerScreen({
@@ -113,22 +113,10 @@ export function HazardMapViewerScreen({
         />
       )}
       {saved && (
-        <EmptyState
-          icon="broken-image"
-          title={t('hazardMaps.viewer.renderFailed')}
-          message={t('hazardMaps.viewer.renderFailedMessage')}
-        >
-          <Button
-            icon="open-in-new"
-            label={t('hazardMaps.viewer.openInAnotherApp')}
-            onPress={() => openInAnotherApp(saved)}
-          />
-          <Button
-            variant="secondary"
-            label={t('common.retry')}
-            onPress={() => setUnreadableFileName(null)}
-          />
-        </EmptyState>
+        <UnreadableMapState
+          onOpenInAnotherApp={() => openInAnotherApp(saved)}
+          onRetry={() => setUnreadableFileName(null)}
+        />
       )}
     </Screen>
   );

@@ -13,13 +13,13 @@ export function HazardMapsTile() {
       icon="map"
       tone="caution"
       title={t('home.tiles.hazardMaps')}
-      summary={useSummary()}
+      summary={useHazardMapsSummary()}
       onPress={() => navigation.navigate('HazardMaps')}
     />
   );
 }
 
-function useSummary(): string | undefined {
+function useHazardMapsSummary(): string | undefined {
   const { t } = useTranslation();
   const { entries } = useHazardMapEntries();
   if (!entries) {

@@ -2,18 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppMark,
-  Chip,
-  IconButton,
-  MAX_HEADER_FONT_SCALE,
-  Text,
-} from '../../components/common';
+import { AppMark, Chip, IconButton, Text } from '../../components/common';
 import { useLanguage } from '../../i18n';
 import { nativeLanguageNames } from '../../i18n/languages';
 import { spacing, useIsLargeText } from '../../theme';
 import { townConfig } from '../../town/townConfig';
 
+/** In Japanese the language button reads "Language", for someone who cannot read the rest. */
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,15 +18,9 @@ export function HomeHeader() {
   const openLanguage = () => navigation.navigate('Language');
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isLargeText && styles.padded]}>
       {!isLargeText && <AppMark />}
-      <Text
-        role="heading"
-        variant="heading"
-        weight="bold"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="heading" weight="bold" style={styles.title}>
         {townConfig.name[language]}
       </Text>
       <View style={styles.actions}>
@@ -45,7 +34,11 @@ export function HomeHeader() {
         ) : (
           <Chip
             icon="translate"
-            label={nativeLanguageNames[language]}
+            label={
+              language === 'ja'
+                ? t('settings.language.title', { lng: 'en' })
+                : nativeLanguageNames[language]
+            }
             aria-label={languageLabel}
             onPress={openLanguage}
           />
@@ -67,8 +60,8 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.sm,
   },
+  padded: { paddingVertical: spacing.sm },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

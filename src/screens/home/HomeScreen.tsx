@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen } from '../../components/common';
-import type { ScreenProps } from '../../navigation/routes';
+import { Screen } from '../../components/common';
 import { useRecentBroadcasts } from '../../queries/broadcasts';
 import { refreshPublicQueries } from '../../queries/publicQuery';
 import { spacing, useIsLargeText } from '../../theme';
 import { BroadcastsTile } from './BroadcastsTile';
+import { EmergencyGuideTile } from './EmergencyGuideTile';
 import { HazardMapsTile } from './HazardMapsTile';
 import { HomeHeader } from './HomeHeader';
 import { LatestBroadcastSection } from './LatestBroadcastSection';
@@ -17,8 +16,7 @@ import { SituationSection } from './SituationSection';
 import { WeatherBanner } from './WeatherBanner';
 import { WeatherTile } from './WeatherTile';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const { t } = useTranslation();
+export function HomeScreen() {
   const isLargeText = useIsLargeText();
   const { asOf } = useRecentBroadcasts();
 
@@ -39,12 +37,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <OutagesTile />
         <WeatherTile />
       </View>
-      <Button
-        variant="text"
-        icon="call"
-        label={t('home.emergencyGuide')}
-        onPress={() => navigation.navigate('EmergencyGuide')}
-      />
+      <EmergencyGuideTile />
     </Screen>
   );
 }

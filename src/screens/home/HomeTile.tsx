@@ -35,12 +35,10 @@ export function HomeTile({
       <Card isPadded={false}>
         <ListRow
           isTitleStrong
-          leading={
-            <IconTile icon={icon} tone={tone} size={isLargeText ? 36 : 44} />
-          }
+          icon={icon}
+          iconTone={tone}
           title={title}
           subtitle={summary}
-          hasChevron={!isLargeText}
           onPress={onPress}
         />
       </Card>

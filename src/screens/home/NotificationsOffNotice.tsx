@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListGroup, ListRow } from '../../components/common';
+import { ListGroup, ListRow } from '../../components/common';
 import { useNotificationPermission } from '../../queries/alertReadiness';
 import { useServices } from '../../services';
-import { useIsLargeText } from '../../theme';
 
 /** One row that invites to turn alerts on, or says that the system blocks them. */
 export function NotificationsOffNotice() {
@@ -12,7 +11,6 @@ export function NotificationsOffNotice() {
   const navigation = useNavigation();
   const { linking } = useServices();
   const { data: permission } = useNotificationPermission();
-  const isLargeText = useIsLargeText();
 
   if (permission === undefined || permission === 'granted') {
     return null;
@@ -22,9 +20,8 @@ export function NotificationsOffNotice() {
       {permission === 'denied' ? (
         <ListRow
           isTitleStrong
-          leading={
-            !isLargeText && <IconTile icon="notifications-off" tone="caution" />
-          }
+          icon="notifications-off"
+          iconTone="caution"
           title={t('notifications.off.title')}
           subtitle={t('notifications.off.openSettings')}
           onPress={() => void linking.openSystemSettings()}
@@ -32,7 +29,8 @@ export function NotificationsOffNotice() {
       ) : (
         <ListRow
           isTitleStrong
-          leading={!isLargeText && <IconTile icon="notifications-active" />}
+          icon="notifications-active"
+          iconTone="info"
           title={t('notifications.invitation.action')}
           subtitle={t('notifications.invitation.message')}
           onPress={() => navigation.navigate('NotificationPermission')}

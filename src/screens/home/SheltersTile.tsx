@@ -18,14 +18,14 @@ export function SheltersTile() {
       icon="night-shelter"
       tone="success"
       title={t('home.tiles.shelters')}
-      summary={useSummary()}
+      summary={useSheltersSummary()}
       onPress={() => navigation.navigate('Shelters')}
     />
   );
 }
 
 /** Describes the shelters that anyone may go to: how many have room, else the nearest. */
-function useSummary(): string {
+function useSheltersSummary(): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const { position } = usePosition();

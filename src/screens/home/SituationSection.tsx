@@ -8,6 +8,7 @@ import {
 import { useRecentBroadcasts } from '../../queries/broadcasts';
 import { useEvacuationOrders } from '../../queries/evacuationOrders';
 import { refreshPublicQueries } from '../../queries/publicQuery';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { hasActiveWarning, useWeather } from '../../queries/weather';
 import { useNow } from '../../utils/useNow';
 import { ActiveOrders } from './ActiveOrders';
@@ -16,12 +17,13 @@ import { UnconfirmedSituation } from './UnconfirmedSituation';
 /** The top of Home: the active orders, the all-clear, or what cannot be checked. */
 export function SituationSection() {
   const now = useNow();
+  const isOnline = useIsOnline();
   const orders = useEvacuationOrders();
   const weather = useWeather();
   const broadcasts = useRecentBroadcasts();
 
-  // When the broadcasts fail too, their section has Home's one Retry.
-  const hasRetryButton = broadcasts.error === null;
+  // When the server fails the broadcasts too, their section has Home's one Retry.
+  const hasRetryButton = !isOnline || broadcasts.error === null;
   const urgentBroadcast = findUrgentBroadcast(broadcasts.data ?? [], now);
   // The latest broadcast has its own card further down.
   const urgentCard = urgentBroadcast &&
@@ -36,7 +38,7 @@ export function SituationSection() {
           orders={orders.data.items}
           staleAsOf={orders.freshness === 'stale' ? orders.asOf : undefined}
         />
-        {orders.error && hasRetryButton && (
+        {isOnline && orders.error && hasRetryButton && (
           <InlineError
             onRetry={refreshPublicQueries}
             isRetrying={orders.isRefreshing}

@@ -1,7 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconTile, Text } from '../../components/common';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconTile,
+  Text,
+} from '../../components/common';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { SituationSource } from '../../orders/situation';
@@ -22,7 +29,7 @@ interface UnconfirmedSituationProps {
   hasRetryButton: boolean;
 }
 
-/** Takes the place of the all-clear whenever the app cannot vouch for it. */
+/** Takes the place of the all-clear whenever the app cannot confirm it. */
 export function UnconfirmedSituation({
   source,
   query,
@@ -30,6 +37,7 @@ export function UnconfirmedSituation({
   hasRetryButton,
 }: UnconfirmedSituationProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatTimestamp } = useFormatters();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -71,15 +79,24 @@ export function UnconfirmedSituation({
           })}
         </Text>
       )}
-      {hasRetryButton && (
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.retry')}
-          isBusy={query.isRefreshing}
-          onPress={refreshPublicQueries}
-        />
-      )}
+      <ButtonRow>
+        {source === 'orders' && (
+          <Button
+            icon="menu-book"
+            label={t('guide.title')}
+            onPress={() => navigation.navigate('EmergencyGuide')}
+          />
+        )}
+        {hasRetryButton && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.retry')}
+            isBusy={query.isRefreshing}
+            onPress={refreshPublicQueries}
+          />
+        )}
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow } from '../../components/common';
-import { BadgeHeading } from '../../components/weather/BadgeHeading';
-import { NoticeBadge } from '../../components/weather/NoticeBadge';
+import { Card, LevelBadge, ListRow } from '../../components/common';
+import { LevelHeading } from '../../components/weather/LevelHeading';
+import { getNoticeBadge } from '../../components/weather/noticeBadge';
 import { getNoticeTitle } from '../../feeds/weatherNotices';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isWarning, useWeather } from '../../queries/weather';
@@ -31,20 +31,25 @@ export function WeatherBanner() {
   if (otherWarnings.length > 0) {
     details.push(t('weather.banner.more', { number: otherWarnings.length }));
   }
-  const badge = <NoticeBadge notice={warning} />;
+  const badge = getNoticeBadge(warning);
   const texts = {
     title: getNoticeTitle(warning, t),
-    subtitle: details.join(' · '),
+    subtitle: details.join(isLargeText ? '\n' : ' · '),
   };
   const openWeather = () => navigation.navigate('Weather');
 
   return isLargeText ? (
     <Card onPress={openWeather}>
-      <BadgeHeading badge={badge} {...texts} />
+      <LevelHeading {...badge} {...texts} />
     </Card>
   ) : (
     <Card isPadded={false}>
-      <ListRow isTitleStrong leading={badge} {...texts} onPress={openWeather} />
+      <ListRow
+        isTitleStrong
+        leading={<LevelBadge {...badge} />}
+        {...texts}
+        onPress={openWeather}
+      />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, Icon, IconTile, ListRow } from '../../components/common';
-import { spacing, useIsLargeText, useTheme } from '../../theme';
+import { Button, Icon, ListRow } from '../../components/common';
+import { spacing, useTheme } from '../../theme';
 import type { AlertCheck } from './useAlertChecks';
 
 const tones = {
@@ -12,7 +12,6 @@ const tones = {
 
 export function AlertCheckRow({ check }: { check: AlertCheck }) {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
   const { icon, title, message, status, fix } = check;
 
   return (
@@ -21,7 +20,8 @@ export function AlertCheckRow({ check }: { check: AlertCheck }) {
         isTitleStrong
         title={title}
         subtitle={message}
-        leading={!isLargeText && <IconTile icon={icon} tone={tones[status]} />}
+        icon={icon}
+        iconTone={tones[status]}
         trailing={
           status === 'pending' ? (
             <ActivityIndicator aria-hidden color={colors.textSecondary} />

@@ -13,7 +13,7 @@ export function AlertCheckScreen() {
 
   return (
     <Screen title={t('notifications.check.title')}>
-      <Summary results={Object.values(checks)} />
+      <CheckSummary results={Object.values(checks)} />
       {platform === 'ios' && (
         <Notice
           tone="caution"
@@ -35,7 +35,7 @@ export function AlertCheckScreen() {
 }
 
 /** Says that the device is ready only once every check has passed. */
-function Summary({ results }: { results: CheckResult[] }) {
+function CheckSummary({ results }: { results: CheckResult[] }) {
   const { t } = useTranslation();
 
   if (results.some(result => result.status === 'failed')) {

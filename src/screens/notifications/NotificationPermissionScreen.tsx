@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -15,7 +14,6 @@ import {
   useRegisterDevice,
 } from '../../queries/alertReadiness';
 import type { PermissionStatus } from '../../services';
-import { spacing } from '../../theme';
 
 /** Explains the permission before the system's one prompt. */
 export function NotificationPermissionScreen({
@@ -41,7 +39,7 @@ export function NotificationPermissionScreen({
     <Screen
       title={t('notifications.title')}
       footer={
-        <View style={styles.actions}>
+        <>
           <Button
             label={t('notifications.invitation.action')}
             isBusy={registration.isPending}
@@ -58,7 +56,7 @@ export function NotificationPermissionScreen({
             label={t('notifications.permission.later')}
             onPress={() => navigation.goBack()}
           />
-        </View>
+        </>
       }
     >
       <EmptyState
@@ -78,5 +76,3 @@ export function NotificationPermissionScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: spacing.xs } });

@@ -21,10 +21,8 @@ export function SafetyTips() {
       </Text>
       {TIPS.map(({ name, icon }) => (
         <View key={name} style={styles.tip}>
-          {!isLargeText && <Icon name={icon} size={20} />}
-          <Text variant="secondary" color="textSecondary" style={styles.text}>
-            {t(`outages.tips.${name}`)}
-          </Text>
+          {!isLargeText && <Icon name={icon} size={22} />}
+          <Text style={styles.text}>{t(`outages.tips.${name}`)}</Text>
         </View>
       ))}
     </Card>

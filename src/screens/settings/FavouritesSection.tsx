@@ -48,6 +48,7 @@ export function FavouritesSection() {
               title={title}
               titleLanguage={name?.language}
               subtitle={name?.signName ?? undefined}
+              subtitleLanguage="ja"
               onPress={() =>
                 navigation.navigate('ShelterDetail', { shelterId })
               }

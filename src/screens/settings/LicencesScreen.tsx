@@ -55,6 +55,7 @@ function LicenceRow({
           title={name}
           titleLanguage="en"
           subtitle={licence}
+          subtitleLanguage="en"
           trailing={<Icon name={isExpanded ? 'expand-less' : 'expand-more'} />}
         />
       </PressableRow>

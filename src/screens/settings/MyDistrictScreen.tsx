@@ -57,6 +57,7 @@ export function MyDistrictScreen() {
               key={id}
               title={name}
               subtitle={name === nameJa ? nameKana : nameJa}
+              subtitleLanguage="ja"
               value={
                 id === surroundingId
                   ? t('orders.myDistrict.youAreHere')

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -7,7 +7,6 @@ import {
   Notice,
   Screen,
   SkeletonCards,
-  Text,
   TranslationNote,
 } from '../../components/common';
 import { TownMap } from '../../components/maps/TownMap';
@@ -16,9 +15,7 @@ import {
   createCamera,
   toMapMarker,
 } from '../../components/shelters/shelterMap';
-import { ShelterStatusBadge } from '../../components/shelters/ShelterStatusBadge';
 import { useDirections } from '../../components/shelters/useDirections';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePosition } from '../../queries/position';
@@ -26,9 +23,10 @@ import { type SheltersResult, useShelters } from '../../queries/shelters';
 import { isWelfareOnly } from '../../shelters/shelterFilters';
 import { getShelterName } from '../../shelters/shelterName';
 import type { ListedShelter } from '../../shelters/shelterStatus';
-import { radii, spacing } from '../../theme';
+import { radii, useIsLargeText } from '../../theme';
 import { HazardSuitability } from './HazardSuitability';
 import { ShelterFacts } from './ShelterFacts';
+import { ShelterHeading } from './ShelterHeading';
 import { ShelterStatusNotice } from './ShelterStatusNotice';
 
 export function ShelterDetailScreen({
@@ -45,7 +43,7 @@ export function ShelterDetailScreen({
     return <ShelterDetail shelter={shelter} query={query} />;
   }
   return (
-    <Screen title={t('shelters.detail.title')} asOf={query.asOf}>
+    <Screen isTitleShort title={t('shelters.detail.title')} asOf={query.asOf}>
       <ShelterStatusNotice query={query} />
       {query.isRefreshing ? (
         <SkeletonCards count={2} />
@@ -71,13 +69,17 @@ function ShelterDetail({
 }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatTimestamp } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { position } = usePosition();
   const { openDirections, directionsDialog } = useDirections();
   const name = getShelterName(shelter, language);
+  const heading = (
+    <ShelterHeading shelter={shelter} staleAsOf={query.staleAsOf} />
+  );
 
   return (
     <Screen
+      isTitleShort
       title={t('shelters.detail.title')}
       asOf={query.asOf}
       onRefresh={query.refresh}
@@ -92,6 +94,7 @@ function ShelterDetail({
         />
       }
     >
+      {isLargeText && heading}
       <TownMap
         isInteractive={false}
         label={t('shelters.map.detailLabel', { name: name.text })}
@@ -100,37 +103,7 @@ function ShelterDetail({
         position={position}
         style={styles.map}
       />
-      <View style={styles.heading}>
-        <View style={styles.status}>
-          <ShelterStatusBadge
-            status={shelter.lastKnownStatus}
-            staleAsOf={query.staleAsOf}
-          />
-          {shelter.status === 'open' && shelter.occupancy === 'available' && (
-            <Text variant="label" color="success">
-              {t('shelters.detail.spaceAvailable')}
-            </Text>
-          )}
-          {shelter.statusUpdatedAt && (
-            <Text variant="secondary" color="textSecondary">
-              {t('shelters.detail.updatedAt', {
-                time: formatTimestamp(shelter.statusUpdatedAt),
-              })}
-            </Text>
-          )}
-        </View>
-        <Text
-          selectable
-          role="heading"
-          variant="title"
-          language={name.language}
-        >
-          {name.text}
-        </Text>
-        <Text color="textSecondary" language="ja">
-          {name.signName ?? shelter.nameKana}
-        </Text>
-      </View>
+      {!isLargeText && heading}
       <ShelterStatusNotice query={query} />
       {name.isTranslationMissing && <TranslationNote />}
       {isWelfareOnly(shelter) && (
@@ -149,11 +122,4 @@ function ShelterDetail({
 
 const styles = StyleSheet.create({
   map: { height: 180, borderRadius: radii.card },
-  heading: { gap: spacing.xs },
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
 });

@@ -81,6 +81,8 @@ interface FactRowProps {
 
 function FactRow({ label, values, language }: FactRowProps) {
   const isLargeText = useIsLargeText();
+  // With large text a value wraps, so a line break alone does not separate them.
+  const bullet = isLargeText && values.length > 1 ? '• ' : '';
 
   return (
     <View accessible style={[styles.fact, !isLargeText && styles.row]}>
@@ -98,7 +100,7 @@ function FactRow({ label, values, language }: FactRowProps) {
         align={isLargeText ? 'left' : 'right'}
         style={!isLargeText && styles.value}
       >
-        {values.join('\n')}
+        {values.map(value => bullet + value).join('\n')}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -13,6 +13,7 @@ import {
   type ShelterFilters,
   shelterHazards,
 } from '../../shelters/shelterFilters';
+import { spacing } from '../../theme';
 
 interface ShelterFilterBarProps {
   filters: ShelterFilters;
@@ -73,7 +74,11 @@ export function ShelterFilterBar({ filters, onChange }: ShelterFilterBarProps) {
         title={t('shelters.filter.type')}
         onCancel={() => setIsChoosingType(false)}
       >
-        <View role="radiogroup" aria-label={t('shelters.filter.type')}>
+        <View
+          role="radiogroup"
+          aria-label={t('shelters.filter.type')}
+          style={styles.options}
+        >
           {TYPE_OPTIONS.map(type => (
             <RadioRow
               key={type ?? 'all'}
@@ -92,3 +97,8 @@ export function ShelterFilterBar({ filters, onChange }: ShelterFilterBarProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the rows' own padding, so that their text aligns with the title.
+  options: { marginHorizontal: -spacing.lg },
+});

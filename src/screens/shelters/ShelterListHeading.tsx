@@ -20,10 +20,10 @@ export function ShelterListHeading({
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" style={styles.text}>
           {t('shelters.count', { count })}
         </Text>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.text}>
           {isLocating ? t('shelters.location.locating') : order}
         </Text>
       </View>
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  text: { flexShrink: 1 },
   texts: {
     flex: 1,
     flexDirection: 'row',

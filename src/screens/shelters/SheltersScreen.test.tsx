@@ -7,6 +7,9 @@ import { renderRoute } from '../../../test/render';
 import { emitPageEvent, getPageCommands } from '../../../test/webViewMessages';
 import { bundledShelters } from '../../town/bundledShelters';
 
+// A virtualised list updates itself from a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const TOWN_CENTER = { latitude: 36.05, longitude: 138.82 };
 const OSAKA = { latitude: 34.7025, longitude: 135.4959 };
 

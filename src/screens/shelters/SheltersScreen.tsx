@@ -36,10 +36,7 @@ export function SheltersScreen({ navigation, route }: ScreenProps<'Shelters'>) {
   const { bottom } = useSafeAreaInsets();
   const query = useShelters();
   const { position } = usePosition();
-  const [filters, setFilters] = useState({
-    ...NO_FILTERS,
-    isOpenOnly: route.params?.isOpenOnly ?? false,
-  });
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...route.params });
   const shelters = useShelterList(query.shelters, filters, position);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedShelter = shelters.find(({ id }) => id === selectedId);
@@ -80,6 +77,7 @@ export function SheltersScreen({ navigation, route }: ScreenProps<'Shelters'>) {
 
   return (
     <Screen
+      isTitleShort
       title={t('home.tiles.shelters')}
       asOf={query.asOf}
       isScrollable={false}

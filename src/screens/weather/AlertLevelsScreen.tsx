@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  LevelBadge,
-  Notice,
-  Screen,
-  Text,
-} from '../../components/common';
-import { BadgeHeading } from '../../components/weather/BadgeHeading';
+import { Card, Notice, Screen, Text } from '../../components/common';
+import { LevelHeading } from '../../components/weather/LevelHeading';
 import { useLanguage } from '../../i18n';
 import type { AlertLevel } from '../../theme';
 import { getOrderLevelName } from '../../town/orderWording';
@@ -38,8 +32,8 @@ function AlertLevelCard({ level }: { level: AlertLevel }) {
 
   return (
     <Card>
-      <BadgeHeading
-        badge={<LevelBadge level={level} />}
+      <LevelHeading
+        level={level}
         title={
           isAgencyLevel
             ? t(`weather.levels.names.${level}`)

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { WeatherNotice } from '../../api/weather';
 import { Card, Text } from '../../components/common';
-import { BadgeHeading } from '../../components/weather/BadgeHeading';
-import { NoticeBadge } from '../../components/weather/NoticeBadge';
+import { LevelHeading } from '../../components/weather/LevelHeading';
+import { getNoticeBadge } from '../../components/weather/noticeBadge';
 import {
   getNoticeAction,
   getNoticeHazard,
@@ -27,8 +27,8 @@ export function NoticeCard({ notice }: { notice: WeatherNotice }) {
 
   return (
     <Card>
-      <BadgeHeading
-        badge={<NoticeBadge notice={notice} />}
+      <LevelHeading
+        {...getNoticeBadge(notice)}
         title={getNoticeName(notice, t)}
         subtitle={`${issued} · ${expiry}`}
       />

@@ -26,6 +26,7 @@ export function WeatherScreen({ navigation }: ScreenProps<'Weather'>) {
 
   return (
     <Screen
+      isTitleShort
       title={t('home.tiles.weather')}
       asOf={weather.asOf}
       onRefresh={weather.refresh}

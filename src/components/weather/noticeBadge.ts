@@ -4,7 +4,8 @@ import {
   getNoticeHazard,
   type WeatherHazard,
 } from '../../feeds/weatherNotices';
-import { type IconName, LevelBadge } from '../common';
+import type { AlertLevel } from '../../theme';
+import type { IconName } from '../common';
 
 const hazardIcons: Record<WeatherHazard, IconName> = {
   rain: 'water-drop',
@@ -23,14 +24,14 @@ const hazardIcons: Record<WeatherHazard, IconName> = {
   other: 'warning',
 };
 
-/** The notice's national colour, with its level number or else its hazard's icon. */
-export function NoticeBadge({ notice }: { notice: WeatherNotice }) {
+/** Returns the level of the notice's national colour, and its hazard's icon if it has no number. */
+export function getNoticeBadge(notice: WeatherNotice): {
+  level: AlertLevel;
+  icon?: IconName;
+} {
   const hasNumber = notice.alertLevel !== null;
-
-  return (
-    <LevelBadge
-      level={colorLevels[notice.level]}
-      icon={hasNumber ? undefined : hazardIcons[getNoticeHazard(notice)]}
-    />
-  );
+  return {
+    level: colorLevels[notice.level],
+    icon: hasNumber ? undefined : hazardIcons[getNoticeHazard(notice)],
+  };
 }

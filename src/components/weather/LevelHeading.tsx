@@ -1,22 +1,28 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsLargeText } from '../../theme';
-import { Text } from '../common';
+import { type AlertLevel, spacing, useIsLargeText } from '../../theme';
+import { type IconName, LevelBadge, Text } from '../common';
 
-interface BadgeHeadingProps {
-  badge: ReactNode;
+interface LevelHeadingProps {
+  level: AlertLevel;
+  /** Replaces the numeral. */
+  icon?: IconName;
   title: string;
   subtitle: string;
 }
 
-/** A card's heading beside its badge, or below it with large text. */
-export function BadgeHeading({ badge, title, subtitle }: BadgeHeadingProps) {
+/** A card's heading beside its level's badge, or below it with large text. */
+export function LevelHeading({
+  level,
+  icon,
+  title,
+  subtitle,
+}: LevelHeadingProps) {
   const isLargeText = useIsLargeText();
 
   return (
     <View style={isLargeText ? styles.column : styles.row}>
-      {badge}
+      <LevelBadge level={level} icon={icon} size={isLargeText ? 64 : 44} />
       <View style={!isLargeText && styles.fill}>
         <Text role="heading" variant={isLargeText ? 'bodyStrong' : 'heading'}>
           {title}
