@@ -94,6 +94,14 @@ it('seeks to where the slider is released', async () => {
   await waitFor(() => expect(audio.getState().positionSec).toBe(12));
 });
 
+it('seeks when a screen reader adjusts the slider', async () => {
+  const { audio } = await renderPlayer();
+
+  fireEvent(screen.getByLabelText('Playback position'), 'valueChange', 12);
+
+  await waitFor(() => expect(audio.getState().positionSec).toBe(12));
+});
+
 it('does not skip back past the start', async () => {
   const { audio } = await renderPlayer();
   await pressButton('Play');

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,13 +21,25 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps) {
     startSec: number;
     currentSec: number;
   } | null>(null);
+  const isDraggingRef = useRef(false);
   const displayedSec = drag?.currentSec ?? positionSec;
+
+  function handleValueChange(currentSec: number) {
+    if (isDraggingRef.current) {
+      setDrag(current => current && { ...current, currentSec });
+    } else {
+      // A screen reader changes the value without a drag.
+      onSeek(currentSec);
+    }
+  }
 
   return (
     <View style={styles.row}>
       <TimeLabel seconds={displayedSec} />
       <Slider
         aria-label={t('broadcasts.player.position')}
+        // The native slider ignores `aria-label`.
+        accessibilityLabel={t('broadcasts.player.position')}
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSec)}
         aria-valuenow={Math.floor(displayedSec)}
@@ -38,13 +50,13 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps) {
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.primary}
-        onSlidingStart={() =>
-          setDrag({ startSec: positionSec, currentSec: positionSec })
-        }
-        onValueChange={currentSec =>
-          setDrag(current => current && { ...current, currentSec })
-        }
+        onSlidingStart={() => {
+          isDraggingRef.current = true;
+          setDrag({ startSec: positionSec, currentSec: positionSec });
+        }}
+        onValueChange={handleValueChange}
         onSlidingComplete={targetSec => {
+          isDraggingRef.current = false;
           setDrag(null);
           onSeek(targetSec);
         }}

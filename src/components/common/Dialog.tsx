@@ -1,4 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +16,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing, useTheme } from '../../theme';
 import { Text } from './Text';
+
+/** True inside content that is mounted but not displayed. */
+export const IsContentHiddenContext = createContext(false);
 
 export interface DialogProps extends PropsWithChildren {
   isVisible: boolean;
@@ -31,6 +40,9 @@ export function Dialog({
 }: DialogProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A modal has its own window, so it would cover whatever replaces its screen.
+  const isFocused = useIsFocused();
+  const isContentHidden = use(IsContentHiddenContext);
 
   return (
     <Modal
@@ -39,7 +51,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && isFocused && !isContentHidden}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView
@@ -47,6 +59,8 @@ export function Dialog({
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
         <View
+          // A flattened view is no native parent of its children, and gets no escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onCancel}
           style={[
             styles.dialog,

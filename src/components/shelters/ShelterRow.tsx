@@ -106,6 +106,8 @@ function HazardIcons({ shelter }: { shelter: ListedShelter }) {
     .join(', ');
   return (
     <View
+      // A flattened view loses its label.
+      collapsable={false}
       role="img"
       aria-label={t('shelters.suitableFor', { hazards: hazardNames })}
       style={styles.hazards}
