@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing, useIsLargeText, useTheme } from '../../theme';
-import { Chip, IconButton, Text } from '../common';
+import { spacing, useIsLargeText } from '../../theme';
+import { Chip, IconButton, Spinner, Text } from '../common';
 import { SeekBar } from './SeekBar';
 import type { Playback } from './usePlayback';
 
@@ -17,7 +17,6 @@ interface PlayerControlsProps {
 
 export function PlayerControls({ playback, durationSec }: PlayerControlsProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const isLargeText = useIsLargeText();
   const { status, positionSec } = playback;
@@ -44,12 +43,7 @@ export function PlayerControls({ playback, durationSec }: PlayerControlsProps) {
       />
       <View style={styles.controls}>
         <View style={isLargeText ? undefined : styles.side}>
-          {isBuffering && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={colors.primary}
-            />
-          )}
+          {isBuffering && <Spinner />}
         </View>
         <IconButton
           icon="replay-10"

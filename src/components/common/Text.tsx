@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 
 import { useLanguage } from '../../i18n';
-import type { Language } from '../../i18n/languages';
+import { getIntlLocale, type Language } from '../../i18n/languages';
 import {
   type ColorName,
   type FontWeight,
@@ -51,7 +51,7 @@ export function Text({
 
   return (
     <NativeText
-      accessibilityLanguage={contentLanguage}
+      accessibilityLanguage={getIntlLocale(contentLanguage)}
       {...props}
       style={[
         getFontStyle(contentLanguage, weight),

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -22,6 +22,8 @@ export function showToast(
   message: string,
   type: 'success' | 'error' = 'success',
 ): void {
+  // On Android the library does not move a toast above the keyboard.
+  Keyboard.dismiss();
   Toast.show({ type, text1: message });
   announceMessage(message);
 }

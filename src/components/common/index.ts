@@ -33,6 +33,7 @@ export * from './Screen';
 export * from './ScreenHeader';
 export * from './Section';
 export * from './Skeleton';
+export * from './Spinner';
 export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';

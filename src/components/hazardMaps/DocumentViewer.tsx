@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useServices } from '../../services';
 import { spacing, useIsLargeText, useTheme } from '../../theme';
-import { Badge } from '../common';
+import { Badge, Spinner } from '../common';
 import { usePageCommand, useWebViewPage } from '../maps/useWebViewPage';
 import { useViewerGesture } from './useViewerGesture';
 import type { ViewerCommand, ViewerEvent, ViewerState } from './viewerMessages';
@@ -97,10 +97,9 @@ export function DocumentViewer({
           />
         </GestureDetector>
       ) : (
-        <ActivityIndicator
+        <Spinner
           size="large"
-          color={colors.primary}
-          aria-label={t('common.loading')}
+
           style={StyleSheet.absoluteFill}
         />
       )}

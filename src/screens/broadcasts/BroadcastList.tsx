@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { BroadcastCategory } from '../../api/broadcasts';
 import { BroadcastRow } from '../../components/broadcasts/BroadcastRow';
@@ -8,13 +8,14 @@ import {
   InlineError,
   QueryStatus,
   SkeletonCards,
+  Spinner,
   Text,
   useRefreshControl,
   useScreenContentStyle,
 } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useBroadcastList } from '../../queries/broadcastList';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { groupByDay } from './groupByDay';
 
 export function BroadcastList({
@@ -23,7 +24,6 @@ export function BroadcastList({
   category: BroadcastCategory | undefined;
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDay } = useFormatters();
   const list = useBroadcastList(category);
   const refreshControl = useRefreshControl(list.recent.refresh);
@@ -42,12 +42,7 @@ export function BroadcastList({
       );
     }
     if (list.hasNextPage) {
-      return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.primary}
-        />
-      );
+      return <Spinner />;
     }
     if (list.recent.data && list.broadcasts.length === 0) {
       return (

@@ -1,6 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { bootstrapApp } from '../../../test/bootstrapApp';
 import { buildEvacuationOrder } from '../../../test/factories/evacuationOrders';
 import { buildShelter } from '../../../test/factories/shelters';
 import { mockGetResponse } from '../../../test/mockServer';
@@ -36,10 +35,10 @@ it('offers no shelter below a level 5 order', async () => {
 });
 
 it("offers no shelter while the resident's district is under level 5", async () => {
-  await bootstrapApp();
-  setDistrictId('honmachi');
-
   await renderSection('level-4', [level4Order, level5Order]);
+  await screen.findByText('See open shelters');
+
+  act(() => setDistrictId('honmachi'));
 
   expect(screen.queryByRole('button')).toBeNull();
 });
