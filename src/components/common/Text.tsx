@@ -52,6 +52,9 @@ export function Text({
   return (
     <NativeText
       accessibilityLanguage={getIntlLocale(contentLanguage)}
+      lineBreakStrategyIOS={
+        contentLanguage === 'ko' ? 'hangul-word' : 'standard'
+      }
       {...props}
       style={[
         getFontStyle(contentLanguage, weight),

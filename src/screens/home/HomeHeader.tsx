@@ -20,7 +20,12 @@ export function HomeHeader() {
   return (
     <View style={[styles.header, !isLargeText && styles.padded]}>
       {!isLargeText && <AppMark />}
-      <Text role="heading" variant="heading" weight="bold" style={styles.title}>
+      <Text
+        role="heading"
+        variant={isLargeText ? 'label' : 'heading'}
+        weight="bold"
+        style={styles.title}
+      >
         {townConfig.name[language]}
       </Text>
       <View style={styles.actions}>
