@@ -2,8 +2,8 @@ import type { Schemas } from '../../api/types';
 import { StaffBroadcastScreen } from '../../screens/staff/broadcasts/StaffBroadcastScreen';
 import { StaffBroadcastsScreen } from '../../screens/staff/broadcasts/StaffBroadcastsScreen';
 import { StaffConsoleScreen } from '../../screens/staff/console/StaffConsoleScreen';
-import { StaffBroadcastEditorScreen } from '../../screens/staff/editor/StaffBroadcastEditorScreen';
-import { StaffBroadcastReviewScreen } from '../../screens/staff/editor/StaffBroadcastReviewScreen';
+import { StaffBroadcastEditorScreen } from '../../screens/staff/broadcastEditor/StaffBroadcastEditorScreen';
+import { StaffBroadcastReviewScreen } from '../../screens/staff/broadcastEditor/StaffBroadcastReviewScreen';
 import { StaffSignInScreen } from '../../screens/staff/signIn/StaffSignInScreen';
 import type { ScreenMap } from '../routes';
 

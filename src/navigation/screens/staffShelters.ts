@@ -1,6 +1,6 @@
 import { StaffHazardMapsScreen } from '../../screens/staff/hazardMaps/StaffHazardMapsScreen';
-import { ShelterImportScreen } from '../../screens/staff/shelterImport/ShelterImportScreen';
-import { ShelterEditorScreen } from '../../screens/staff/shelters/ShelterEditorScreen';
+import { StaffShelterImportScreen } from '../../screens/staff/shelterImport/StaffShelterImportScreen';
+import { StaffShelterEditorScreen } from '../../screens/staff/shelters/StaffShelterEditorScreen';
 import { StaffSheltersScreen } from '../../screens/staff/shelters/StaffSheltersScreen';
 import type { ScreenMap } from '../routes';
 
@@ -15,7 +15,7 @@ declare module '../routes' {
 
 export const staffShelterScreens: ScreenMap = {
   StaffShelters: StaffSheltersScreen,
-  StaffShelterEditor: ShelterEditorScreen,
-  StaffShelterImport: ShelterImportScreen,
+  StaffShelterEditor: StaffShelterEditorScreen,
+  StaffShelterImport: StaffShelterImportScreen,
   StaffHazardMaps: StaffHazardMapsScreen,
 };

@@ -13,7 +13,7 @@ import { usePublicQuery } from '../../../queries/publicQuery';
 import { sheltersQuery } from '../../../queries/shelters';
 import { ShelterEditor } from './ShelterEditor';
 
-export function ShelterEditorScreen({
+export function StaffShelterEditorScreen({
   route,
 }: ScreenProps<'StaffShelterEditor'>) {
   return route.params ? (

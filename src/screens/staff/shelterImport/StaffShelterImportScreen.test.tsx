@@ -47,7 +47,7 @@ async function chooseFile(sizeBytes = 1024) {
   await userEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
 }
 
-describe('ShelterImportScreen', () => {
+describe('StaffShelterImportScreen', () => {
   it('names the fields that an update changes', async () => {
     mockPreviewResponse(report);
 

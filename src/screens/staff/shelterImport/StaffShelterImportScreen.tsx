@@ -24,7 +24,7 @@ import { ImportPreview } from './ImportPreview';
 
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
-export function ShelterImportScreen({
+export function StaffShelterImportScreen({
   navigation,
 }: ScreenProps<'StaffShelterImport'>) {
   const { t } = useTranslation();

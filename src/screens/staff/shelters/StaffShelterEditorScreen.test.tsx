@@ -28,7 +28,7 @@ function pressMap({ webView }: FakeServices, coordinate: MapCoordinate) {
   );
 }
 
-describe('ShelterEditorScreen', () => {
+describe('StaffShelterEditorScreen', () => {
   it("names the town's range beside a latitude outside it", async () => {
     await renderEditor();
     await userEvent.paste(screen.getByLabelText('Latitude'), '35.5');
