@@ -1,62 +1,27 @@
 import logins from '../dev/logins.json';
+import { getButton, getText } from './pages/locators';
 import {
-  type Device,
-  expect,
-  getData,
-  getSeedFilePath,
-  publishBroadcast,
-  type StaffApi,
-  test,
-} from './support';
-import {
+  BROADCAST_TEXT,
   chooseRecording,
   editAsColleague,
   fillBroadcast,
   getBodyField,
-  getButton,
   getTitleField,
+  listRecords,
+  openNewBroadcast,
+  RECORDING,
   reviewAndPublish,
   selectCategory,
-} from './support/broadcastEditor';
-
-const TEXT = {
-  titleJa: '強い地震が発生しました',
-  bodyJa: '落ち着いて、身の安全を確保してください。',
-};
-const RECORDING = getSeedFilePath('earthquake.mp3');
-
-async function openNewBroadcast(device: Device): Promise<void> {
-  await device.signInAsStaff('editor');
-  await getButton(device, 'New broadcast').click();
-}
-
-async function listRecords(staffApi: StaffApi) {
-  return (await getData(staffApi.GET('/staff/broadcasts'))).items;
-}
-
-/** The next write to `/staff/broadcasts` reaches the server, and its response is lost. */
-async function loseNextResponse({ page }: Device): Promise<void> {
-  let isLost = false;
-  await page.route('**/staff/broadcasts', async route => {
-    if (isLost || route.request().method() !== 'POST') {
-      return route.fallback();
-    }
-    isLost = true;
-    await route.fetch();
-    await route.abort();
-  });
-}
-
-function getText({ page }: Device, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
+} from './pages/staffBroadcasts';
+import { expect, publishBroadcast, test } from './support';
+import { issueOrder } from './support/orders';
 
 test('acceptance check 12: an 81-character title is refused and nothing is saved', async ({
   device,
   staffApi,
 }) => {
   await openNewBroadcast(device);
-  await fillBroadcast(device, { ...TEXT, titleJa: 'あ'.repeat(81) });
+  await fillBroadcast(device, { ...BROADCAST_TEXT, titleJa: 'あ'.repeat(81) });
 
   await getButton(device, 'Save draft').click();
 
@@ -79,14 +44,14 @@ test('a resident plays the audio of a broadcast that staff published', async ({
   createDevice,
 }) => {
   await openNewBroadcast(officer);
-  await fillBroadcast(officer, TEXT);
+  await fillBroadcast(officer, BROADCAST_TEXT);
   await chooseRecording(officer, RECORDING);
   await reviewAndPublish(officer);
   await expect(getText(officer, /Audio 0:2[67]/)).toBeVisible();
   const resident = await createDevice();
   await resident.launch();
 
-  await getText(resident, TEXT.titleJa).click();
+  await getText(resident, BROADCAST_TEXT.titleJa).click();
   await getButton(resident, 'Play').click();
 
   await expect(getText(resident, '0:01')).toBeVisible();
@@ -97,7 +62,7 @@ test('staff see how many connected phones a push was sent to', async ({
 }) => {
   await openNewBroadcast(device);
   await selectCategory(device, 'emergency');
-  await fillBroadcast(device, TEXT);
+  await fillBroadcast(device, BROADCAST_TEXT);
 
   await reviewAndPublish(device);
 
@@ -106,85 +71,13 @@ test('staff see how many connected phones a push was sent to', async ({
 
 test('Back after publishing returns to the console', async ({ device }) => {
   await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
+  await fillBroadcast(device, BROADCAST_TEXT);
   await reviewAndPublish(device);
   await expect(getButton(device, 'Withdraw')).toBeVisible();
 
   await getButton(device, 'Back').click();
 
   await expect(getButton(device, 'Issue order')).toBeVisible();
-});
-
-test('a retry after a lost response publishes once', async ({
-  device,
-  staffApi,
-}) => {
-  await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
-  await loseNextResponse(device);
-  await reviewAndPublish(device);
-
-  await getButton(device, 'Retry').click();
-
-  await expect(getText(device, 'Broadcast published')).toBeVisible();
-  expect(await listRecords(staffApi)).toHaveLength(1);
-});
-
-test('a retry after a lost response and a restart publishes once', async ({
-  device,
-  staffApi,
-}) => {
-  await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
-  await loseNextResponse(device);
-  await reviewAndPublish(device);
-  await expect(getButton(device, 'Retry')).toBeVisible();
-
-  await device.launch({ name: 'StaffBroadcastEditor' });
-  await reviewAndPublish(device);
-
-  await expect(getText(device, 'Broadcast published')).toBeVisible();
-  expect(await listRecords(staffApi)).toHaveLength(1);
-});
-
-test('text edited after a lost response corrects the first broadcast', async ({
-  device,
-  staffApi,
-}) => {
-  await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
-  await loseNextResponse(device);
-  await reviewAndPublish(device);
-  await getButton(device, 'Close').click();
-  await getButton(device, 'Back').click();
-  await getBodyField(device).fill('火の元を確かめてください。');
-
-  await reviewAndPublish(device);
-  await getButton(device, 'Continue with my text').click();
-  await getButton(device, 'Publish changes').click();
-
-  await expect(getText(device, 'Changes published')).toBeVisible();
-  expect(await listRecords(staffApi)).toMatchObject([
-    { bodyJa: '火の元を確かめてください。' },
-  ]);
-});
-
-test('the text is published although the audio upload fails, and the upload can be retried', async ({
-  device,
-  staffApi,
-}) => {
-  await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
-  await chooseRecording(device, RECORDING);
-  await device.page.route('**/audio', route => route.abort());
-  await reviewAndPublish(device);
-  await expect(getText(device, /recording wasn't uploaded/)).toBeVisible();
-  expect(await listRecords(staffApi)).toMatchObject([{ status: 'published' }]);
-
-  await device.page.unroute('**/audio');
-  await getButton(device, 'Retry').click();
-
-  await expect(getText(device, /Audio 0:2[67]/)).toBeVisible();
 });
 
 test('a file that is audio only by name is refused', async ({
@@ -206,18 +99,20 @@ test('a file that is audio only by name is refused', async ({
 
 test('unsent text survives a restart', async ({ device }) => {
   await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
+  await fillBroadcast(device, BROADCAST_TEXT);
 
   await device.launch({ name: 'StaffConsole' });
-  await device.page.getByRole('button', { name: TEXT.titleJa }).click();
+  await device.page
+    .getByRole('button', { name: BROADCAST_TEXT.titleJa })
+    .click();
 
-  await expect(getBodyField(device)).toHaveValue(TEXT.bodyJa);
+  await expect(getBodyField(device)).toHaveValue(BROADCAST_TEXT.bodyJa);
 });
 
 test('unsent text survives a revoked session', async ({ device, server }) => {
   const staffRequest = device.page.waitForRequest('**/staff/system-status');
   await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
+  await fillBroadcast(device, BROADCAST_TEXT);
   await device.page.request.delete(`${server.url}/staff/session`, {
     headers: (await staffRequest).headers(),
   });
@@ -228,7 +123,7 @@ test('unsent text survives a revoked session', async ({ device, server }) => {
     .fill(logins.editor.password);
   await getButton(device, 'Sign in').click();
 
-  await expect(getTitleField(device)).toHaveValue(TEXT.titleJa);
+  await expect(getTitleField(device)).toHaveValue(BROADCAST_TEXT.titleJa);
   await getButton(device, 'Save draft').click();
   await expect(getText(device, 'Draft saved')).toBeVisible();
 });
@@ -262,7 +157,7 @@ test('a translation that staff entered is published', async ({
   staffApi,
 }) => {
   await openNewBroadcast(device);
-  await fillBroadcast(device, TEXT);
+  await fillBroadcast(device, BROADCAST_TEXT);
   await device.page.getByRole('radio', { name: 'Tiếng Việt' }).click();
   await device.page.getByLabel('Title (Tiếng Việt)').fill('Động đất');
   await device.page.getByLabel('Text (Tiếng Việt)').fill('Hãy bình tĩnh.');
@@ -300,3 +195,18 @@ for (const [status, action, expectedRecords] of [
       .toMatchObject([...expectedRecords]);
   });
 }
+
+test('the broadcast of an active order takes a recording', async ({
+  device,
+  staffApi,
+}) => {
+  await issueOrder(staffApi);
+  await device.signInAsStaff('editor');
+  await device.page
+    .getByRole('button', { name: 'Open the broadcast or add audio' })
+    .click();
+
+  await chooseRecording(device, RECORDING);
+
+  await expect(getText(device, /Audio 0:2[67]/)).toBeVisible();
+});

@@ -1,7 +1,13 @@
 import type { Schemas } from '../src/api/types';
-import { expect, getData, getSeedFilePath, test } from './support';
-import type { Device } from './support/device';
-import type { StaffApi } from './support/staffApi';
+import { getButton } from './pages/locators';
+import {
+  type Device,
+  expect,
+  getData,
+  getSeedFilePath,
+  type StaffApi,
+  test,
+} from './support';
 
 const SCHOOL = 'Wakaba Elementary School';
 
@@ -30,10 +36,6 @@ async function getShelter(
   return shelter;
 }
 
-function pressButton({ page }: Device, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function searchList(device: Device, text: string): Promise<void> {
   await device.launch({ name: 'StaffShelters' });
   await device.page.getByLabel('Search by name or district').fill(text);
@@ -41,7 +43,7 @@ async function searchList(device: Device, text: string): Promise<void> {
 
 async function openEditor(device: Device, name: string): Promise<void> {
   await searchList(device, name);
-  await pressButton(device, `Edit ${name}`);
+  await getButton(device, `Edit ${name}`).click();
 }
 
 test.beforeEach(({ device }) => device.signInAsStaff('editor'));
@@ -66,9 +68,9 @@ test('one tap opens every shelter of a district', async ({
   staffApi,
 }) => {
   await searchList(device, '本町');
-  await pressButton(device, 'Select all');
+  await getButton(device, 'Select all').click();
 
-  await pressButton(device, 'Open');
+  await getButton(device, 'Open').click();
 
   await expect(device.page.getByText('Status updated')).toBeVisible();
   const shelters = await listShelters(staffApi);
@@ -83,19 +85,19 @@ test('a shelter is added at the pin, with a translated name', async ({
 }) => {
   const { page } = device;
   await searchList(device, 'Annex');
-  await pressButton(device, 'Add shelter');
+  await getButton(device, 'Add shelter').click();
   await page.getByLabel('Name in Japanese').fill('本町分館');
   await page.getByRole('button', { name: 'Names in other languages' }).click();
   await page.getByLabel('English', { exact: true }).fill('Honmachi Annex');
-  await pressButton(device, 'Place on the map');
+  await getButton(device, 'Place on the map').click();
   await page
     .getByRole('dialog')
     .frameLocator('iframe')
     .locator('.leaflet-container:has(.leaflet-tile-loaded)')
     .click();
-  await pressButton(device, 'Use this location');
+  await getButton(device, 'Use this location').click();
 
-  await pressButton(device, 'Save');
+  await getButton(device, 'Save').click();
 
   await expect(
     page.getByRole('checkbox', { name: 'Honmachi Annex' }),
@@ -118,11 +120,11 @@ test("a conflicting edit keeps both people's changes", async ({
     body: { ...stored, addressJa: '若葉町1番地', hazards: ['earthquake'] },
   });
 
-  await pressButton(device, 'Save');
+  await getButton(device, 'Save').click();
   await expect(
     page.getByText('Someone else edited this shelter'),
   ).toBeInViewport();
-  await pressButton(device, 'Save');
+  await getButton(device, 'Save').click();
 
   await expect(page.getByText('Shelter saved')).toBeVisible();
   expect(await getShelter(staffApi, SCHOOL)).toMatchObject({
@@ -135,8 +137,8 @@ test("a conflicting edit keeps both people's changes", async ({
 test('a deleted shelter leaves the list', async ({ device }) => {
   await openEditor(device, SCHOOL);
 
-  await pressButton(device, 'Delete shelter');
-  await pressButton(device, 'Delete');
+  await getButton(device, 'Delete shelter').click();
+  await getButton(device, 'Delete').click();
 
   await expect(
     device.page.getByText('No shelters match these filters.'),
@@ -166,7 +168,7 @@ test('an imported file has nothing to save the second time', async ({
 }) => {
   const { page } = device;
   const previewFile = async () => {
-    await pressButton(device, 'Import a list');
+    await getButton(device, 'Import a list').click();
     await device.pickDocument(
       page.getByRole('button', { name: 'Choose a file' }),
       SHELTER_LIST,
@@ -174,7 +176,7 @@ test('an imported file has nothing to save the second time', async ({
   };
   await searchList(device, '楢戸運動公園');
   await previewFile();
-  await pressButton(device, 'Save changes (1)');
+  await getButton(device, 'Save changes (1)').click();
   await expect(
     page.getByRole('checkbox', { name: '楢戸運動公園' }),
   ).toBeVisible();
@@ -198,7 +200,7 @@ test.describe('hazard maps', () => {
       }),
       file,
     );
-    await pressButton(device, 'Publish');
+    await getButton(device, 'Publish').click();
   }
 
   test('an upload becomes the version that residents get', async ({
@@ -256,8 +258,8 @@ test.describe('hazard maps', () => {
   test('deleting the only version unpublishes the map', async ({ device }) => {
     await device.launch({ name: 'StaffHazardMaps' });
 
-    await pressButton(device, 'Delete version 1: Landslide hazard map');
-    await pressButton(device, 'Delete');
+    await getButton(device, 'Delete version 1: Landslide hazard map').click();
+    await getButton(device, 'Delete').click();
 
     await expect(device.page.getByText('Not published yet')).toBeVisible();
   });

@@ -7,6 +7,7 @@ import { getOrderLevelName } from '../../src/town/orderWording';
 import { getDistrictName } from '../../src/town/townConfig';
 import type { Language } from '../../src/i18n/languages';
 import { expect, type Device } from '../support';
+import { getButton } from './locators';
 
 type OrderLevel = Schemas['OrderLevel'];
 
@@ -64,7 +65,7 @@ export class StaffOrdersPage {
     shelterNames = [],
   }: OrderChoices): Promise<void> {
     const { page, t } = this.device;
-    await this.getButton(t('staff.console.issueOrder')).click();
+    await getButton(this.device, t('staff.console.issueOrder')).click();
     await this.selectLevel(level);
     await page
       .getByRole('radio', { name: t(`common.hazards.${hazard}`) })
@@ -119,14 +120,18 @@ export class StaffOrdersPage {
   }
 
   async openReview(): Promise<void> {
-    await this.getButton(this.device.t('staffOrders.editor.review')).click();
+    await getButton(
+      this.device,
+      this.device.t('staffOrders.editor.review'),
+    ).click();
   }
 
   getSendButton(
     effect: 'issue' | 'lower' | Schemas['OrderLiftReason'],
     level?: OrderLevel,
   ): Locator {
-    return this.getButton(
+    return getButton(
+      this.device,
       this.device.t(`staffOrders.review.submit.${effect}`, { level }),
     );
   }
@@ -143,10 +148,6 @@ export class StaffOrdersPage {
   ): Promise<void> {
     await this.getSendButton(...button).click();
     await this.waitForConsole();
-  }
-
-  private getButton(name: string): Locator {
-    return this.device.page.getByRole('button', { name, exact: true });
   }
 
   private async selectLevel(level: OrderLevel): Promise<void> {

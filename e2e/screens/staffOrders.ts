@@ -1,8 +1,6 @@
-import type { ParseKeys } from 'i18next';
-
 import type { Schemas } from '../../src/api/types';
+import { findText, getButton, getProgressBar } from '../pages/locators';
 import {
-  getData,
   type Device,
   type Route,
   type ScreenState,
@@ -60,20 +58,6 @@ function arrangeLiftReview(
   };
 }
 
-function arrangeTemplateForm(templateId: string): ScreenState['arrange'] {
-  return async ({ staffApi }) => {
-    const { items } = await getData(staffApi.GET('/staff/broadcast-templates'));
-    return {
-      name: 'StaffTemplateForm',
-      params: { template: items.find(({ id }) => id === templateId) },
-    };
-  };
-}
-
-function findText(key: ParseKeys): ScreenState['getReadyElement'] {
-  return ({ page, t }) => page.getByText(t(key));
-}
-
 function findSendButton(
   effect: 'issue' | Schemas['OrderLiftReason'],
 ): ScreenState['getReadyElement'] {
@@ -84,27 +68,14 @@ function findSendButton(
     });
 }
 
-async function pressButton({ page }: Device, name: string) {
-  await page.getByRole('button', { name }).first().click();
+async function sendOrder(device: Device, beforeSend: () => Promise<unknown>) {
+  const button = findSendButton('issue')(device);
+  await button.waitFor();
+  await beforeSend();
+  await button.click();
 }
 
 const states: ScreenState[] = [
-  {
-    name: 'console-orders',
-    arrange: arrangeOrderRoute('StaffConsole'),
-    getReadyElement: findText('staffOrders.active.change'),
-  },
-  {
-    name: 'console-empty',
-    route: { name: 'StaffConsole' },
-    getReadyElement: findText('staffOrders.active.none'),
-  },
-  {
-    name: 'console-error',
-    route: { name: 'StaffConsole' },
-    responses: { '/staff/evacuation-orders': 503 },
-    getReadyElement: findText('common.retry'),
-  },
   {
     name: 'editor-empty',
     route: { name: 'StaffOrderEditor' },
@@ -113,7 +84,8 @@ const states: ScreenState[] = [
   {
     name: 'editor-invalid',
     route: { name: 'StaffOrderEditor' },
-    act: device => pressButton(device, device.t('staffOrders.editor.review')),
+    act: device =>
+      getButton(device, device.t('staffOrders.editor.review')).click(),
     getReadyElement: findText('staffOrders.required.level'),
   },
   {
@@ -136,6 +108,17 @@ const states: ScreenState[] = [
     getReadyElement: findText('staffOrders.editor.openShelters'),
   },
   {
+    name: 'editor-offline',
+    route: { name: 'StaffOrderEditor' },
+    act: async device => {
+      await device.setOnline(false);
+      await device.page
+        .getByRole('radio', { name: device.t('common.hazards.earthquake') })
+        .click();
+    },
+    getReadyElement: findText('staffOrders.editor.earthquakeLevel'),
+  },
+  {
     name: 'change',
     arrange: arrangeOrderRoute('StaffOrderEditor'),
     getReadyElement: findText('staffOrders.editor.newLevel'),
@@ -144,6 +127,12 @@ const states: ScreenState[] = [
     name: 'lift',
     arrange: arrangeOrderRoute('StaffOrderLift'),
     getReadyElement: findText('staffOrders.lift.reason'),
+  },
+  {
+    name: 'lift-error',
+    arrange: arrangeOrderRoute('StaffOrderLift'),
+    responses: { '/staff/evacuation-orders': 503 },
+    getReadyElement: findText('common.retry'),
   },
   {
     name: 'lift-gone',
@@ -172,7 +161,7 @@ const states: ScreenState[] = [
     name: 'review-loading',
     route: REVIEW_ROUTE,
     responses: { '/staff/evacuation-orders/preview': 'pending' },
-    getReadyElement: ({ page }) => page.getByRole('progressbar'),
+    getReadyElement: getProgressBar,
   },
   {
     name: 'review-error',
@@ -189,65 +178,19 @@ const states: ScreenState[] = [
   {
     name: 'review-offline',
     route: REVIEW_ROUTE,
-    async act(device) {
-      await device.page
-        .getByText(device.t('staffOrders.review.complete'))
-        .waitFor();
-      await device.setOnline(false);
-      await pressButton(
-        device,
-        device.t('staffOrders.review.submit.issue', { level: 4 }),
-      );
-    },
+    act: device => sendOrder(device, () => device.setOnline(false)),
     getReadyElement: findText('staffOrders.review.unconfirmed'),
   },
   {
     name: 'review-conflict',
+    // The colleague's order would cover the notice with its banner.
+    deviceOptions: { notificationPermission: 'denied' },
     route: REVIEW_ROUTE,
-    async act(device, { staffApi }) {
-      await device.page
-        .getByText(device.t('staffOrders.review.complete'))
-        .waitFor();
-      await issueOrder(staffApi, { level: 5, districtIds: ['narato'] });
-      await pressButton(
-        device,
-        device.t('staffOrders.review.submit.issue', { level: 4 }),
-      );
-    },
+    act: (device, { staffApi }) =>
+      sendOrder(device, () =>
+        issueOrder(staffApi, { level: 5, districtIds: ['narato'] }),
+      ),
     getReadyElement: findText('staffOrders.review.conflict'),
-  },
-  {
-    name: 'templates',
-    route: { name: 'StaffTemplates' },
-    getReadyElement: findText('common.categories.general'),
-  },
-  {
-    name: 'templates-error',
-    route: { name: 'StaffTemplates' },
-    responses: { '/staff/broadcast-templates': 503 },
-    getReadyElement: findText('common.retry'),
-  },
-  {
-    name: 'template-form',
-    arrange: arrangeTemplateForm('plannedWaterOutage'),
-    getReadyElement: findText('staffOrders.templates.start'),
-  },
-  {
-    name: 'template-shelters',
-    arrange: arrangeTemplateForm('sheltersOpened'),
-    getReadyElement: findText('staffOrders.templates.sheltersNote'),
-  },
-  {
-    name: 'template-date',
-    arrange: arrangeTemplateForm('bearSighting'),
-    act: device => pressButton(device, device.t('common.time.today')),
-    getReadyElement: findText('common.time.yesterday'),
-  },
-  {
-    name: 'template-time',
-    arrange: arrangeTemplateForm('bearSighting'),
-    act: device => pressButton(device, device.t('staffOrders.fields.choose')),
-    getReadyElement: findText('staffOrders.fields.japanTime'),
   },
 ];
 

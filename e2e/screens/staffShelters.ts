@@ -1,9 +1,6 @@
-import type { Locator } from '@playwright/test';
-
 import snapshot from '../../town/shelters.json';
-import { getSeedFilePath } from '../support';
-import type { Device } from '../support/device';
-import type { ScreenState } from '../support/screenCatalogue';
+import { findText, getButton, getProgressBar } from '../pages/locators';
+import { type Device, type ScreenState } from '../support';
 
 const shelterIds = snapshot.items.map(shelter => shelter.id);
 const editorRoute = {
@@ -17,9 +14,6 @@ const SHELTER_LIST = `名称,住所,緯度,経度,災害種別_洪水,災害種�
 隣町体育館,,36.5,138.83,1,1,300,,
 `;
 
-const getButton = (device: Device, name: string): Locator =>
-  device.page.getByRole('button', { name });
-
 async function pickCsv(device: Device, content: string) {
   await device.pickDocument(
     getButton(device, device.t('staffShelters.import.choose')),
@@ -31,16 +25,8 @@ async function pickCsv(device: Device, content: string) {
   );
 }
 
-async function pickHazardMap(device: Device) {
-  await device.pickDocument(
-    getButton(device, device.t('staffShelters.maps.upload')).first(),
-    getSeedFilePath('hazard-map-landslide.pdf'),
-  );
-}
-
 const list = { route: { name: 'StaffShelters' } } as const;
 const shelterImport = { route: { name: 'StaffShelterImport' } } as const;
-const hazardMaps = { route: { name: 'StaffHazardMaps' } } as const;
 
 const states: ScreenState[] = [
   {
@@ -93,9 +79,25 @@ const states: ScreenState[] = [
   },
   {
     ...list,
+    name: 'list-loading',
+    responses: { '/shelters': 'pending' },
+    act: async device => {
+      await device.page.addInitScript(() => {
+        for (const key of Object.keys(localStorage)) {
+          if (key.includes('offlineCache')) {
+            localStorage.removeItem(key);
+          }
+        }
+      });
+      await device.launch(list.route);
+    },
+    getReadyElement: getProgressBar,
+  },
+  {
+    ...list,
     name: 'list-error',
     responses: { '/shelters': 503 },
-    getReadyElement: device => getButton(device, device.t('common.retry')),
+    getReadyElement: findText('common.retry'),
   },
   {
     ...list,
@@ -107,8 +109,7 @@ const states: ScreenState[] = [
         ),
       );
     },
-    getReadyElement: device =>
-      device.page.getByText(device.t('staffShelters.list.empty')),
+    getReadyElement: findText('staffShelters.list.empty'),
   },
   {
     name: 'editor',
@@ -125,6 +126,22 @@ const states: ScreenState[] = [
       await getButton(device, device.t('common.save')).click();
     },
     getReadyElement: ({ page }) => page.getByRole('alert'),
+  },
+  {
+    name: 'editor-offline',
+    route: editorRoute,
+    act: async device => {
+      const saveButton = getButton(device, device.t('common.save'));
+      await saveButton.waitFor();
+      await device.setOnline(false);
+      await saveButton.click();
+    },
+    getReadyElement: findText('common.noConnection'),
+  },
+  {
+    name: 'editor-not-found',
+    route: { name: 'StaffShelterEditor', params: { shelterId: 'deleted' } },
+    getReadyElement: findText('shelters.detail.notFound'),
   },
   {
     name: 'editor-pin',
@@ -166,56 +183,18 @@ const states: ScreenState[] = [
   },
   {
     ...shelterImport,
+    name: 'import-offline',
+    act: async device => {
+      await device.setOnline(false);
+      await pickCsv(device, SHELTER_LIST);
+    },
+    getReadyElement: findText('common.retry'),
+  },
+  {
+    ...shelterImport,
     name: 'import-preview',
     act: device => pickCsv(device, SHELTER_LIST),
-    getReadyElement: device =>
-      device.page.getByText(device.t('staffShelters.import.notSavedYet')),
-  },
-  {
-    ...hazardMaps,
-    name: 'maps',
-    act: async device => {
-      await pickHazardMap(device);
-      await getButton(device, device.t('staffShelters.maps.publish'))
-        .last()
-        .click();
-    },
-    getReadyElement: device =>
-      device.page.getByText(
-        device.t('staffShelters.maps.currentVersion', { number: 2 }),
-      ),
-  },
-  {
-    ...hazardMaps,
-    name: 'maps-loading',
-    responses: { '/staff/hazard-maps': 'pending' },
-    getReadyElement: device =>
-      device.page.getByLabel(device.t('common.loading')),
-  },
-  {
-    ...hazardMaps,
-    name: 'maps-empty',
-    responses: { '/staff/hazard-maps': { json: { items: [] } } },
-    getReadyElement: device =>
-      device.page.getByText(device.t('staffShelters.maps.none')),
-  },
-  {
-    ...hazardMaps,
-    name: 'maps-error',
-    responses: { '/staff/hazard-maps': 503 },
-    getReadyElement: device => getButton(device, device.t('common.retry')),
-  },
-  {
-    ...hazardMaps,
-    name: 'maps-uploading',
-    act: async device => {
-      await pickHazardMap(device);
-      await device.stubResponse('/staff/hazard-maps', 'pending');
-      await getButton(device, device.t('staffShelters.maps.publish'))
-        .last()
-        .click();
-    },
-    getReadyElement: ({ page }) => page.getByRole('progressbar'),
+    getReadyElement: findText('staffShelters.import.notSavedYet'),
   },
 ];
 

@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { deleteRecord } from './deleteRecord';
 import type { Schemas } from './types';
 import { uploadDocument, type UploadOptions } from './upload';
 
@@ -51,8 +52,8 @@ export async function withdrawBroadcast(id: string) {
   return response.data;
 }
 
-export async function deleteBroadcast(id: string): Promise<void> {
-  await apiClient.delete(`${PATH}/${id}`);
+export function deleteBroadcast(id: string): Promise<void> {
+  return deleteRecord(`${PATH}/${id}`);
 }
 
 export function uploadBroadcastAudio(id: string, options: UploadOptions) {

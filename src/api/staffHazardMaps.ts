@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { deleteRecord } from './deleteRecord';
 import type { HazardMap, HazardMapKind, HazardMapList } from './hazardMaps';
 import { uploadDocument, type UploadOptions } from './upload';
 
@@ -24,6 +25,6 @@ export function uploadHazardMap(
   });
 }
 
-export async function deleteHazardMap(hazardMapId: string): Promise<void> {
-  await apiClient.delete(`/staff/hazard-maps/${hazardMapId}`);
+export function deleteHazardMap(hazardMapId: string): Promise<void> {
+  return deleteRecord(`/staff/hazard-maps/${hazardMapId}`);
 }

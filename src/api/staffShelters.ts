@@ -1,5 +1,6 @@
 import type { PickedDocument } from '../services';
 import { apiClient } from './client';
+import { deleteRecord } from './deleteRecord';
 import type { Shelter, ShelterList } from './shelters';
 import type { Schemas } from './types';
 import { uploadDocument } from './upload';
@@ -25,8 +26,8 @@ export async function updateShelter(
   return data;
 }
 
-export async function deleteShelter(shelterId: string): Promise<void> {
-  await apiClient.delete(`/staff/shelters/${shelterId}`);
+export function deleteShelter(shelterId: string): Promise<void> {
+  return deleteRecord(`/staff/shelters/${shelterId}`);
 }
 
 export async function setShelterStatus(

@@ -56,23 +56,23 @@ export async function uploadAudio(
   cancelAudioUpload(broadcastId);
   const abortController = new AbortController();
   const upload = { document, progress: 0, error: null, abortController };
-  const report = (state: AudioUpload | undefined) => {
+  const reportState = (state: AudioUpload | undefined) => {
     if (!abortController.signal.aborted) {
       setUpload(broadcastId, state);
     }
   };
 
-  report(upload);
+  reportState(upload);
   try {
     const broadcast = await uploadBroadcastAudio(broadcastId, {
       document,
       signal: abortController.signal,
-      onProgress: progress => report({ ...upload, progress }),
+      onProgress: progress => reportState({ ...upload, progress }),
     });
     cacheSavedBroadcast(broadcast);
-    report(undefined);
+    reportState(undefined);
   } catch (error) {
-    report({ ...upload, error: toApiError(error) });
+    reportState({ ...upload, error: toApiError(error) });
   }
   // axios throttles progress events, so one can arrive after the outcome.
   abortController.abort();

@@ -1,19 +1,16 @@
 import { z } from 'zod';
 
 import type { Schemas } from '../api/types';
-import { type Language, languages } from '../i18n/languages';
+import {
+  type TranslationLanguage,
+  translationLanguages,
+} from '../i18n/translationLanguages';
 import { countCharacters } from '../utils/text';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 2000;
 
 export const categories = ['emergency', 'evacuation', 'general'] as const;
-
-export type TranslationLanguage = Exclude<Language, 'ja'>;
-
-export const translationLanguages = languages.filter(
-  language => language !== 'ja',
-);
 
 const translationSchema = z.object({
   title: z.string(),

@@ -1,12 +1,13 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { type ApiError, toApiError } from '../api/errors';
+import { toApiError } from '../api/errors';
 import {
   createBroadcast,
   fetchStaffBroadcast,
   type StaffBroadcast,
   updateBroadcast,
 } from '../api/staffBroadcasts';
+import { isOutcomeUnknown } from '../api/writeOutcome';
 import { listTranslations, toBroadcastContent } from './formValues';
 import {
   deleteLocalDraft,
@@ -15,7 +16,7 @@ import {
   storeLocalDraft,
 } from './localDraftStore';
 
-export type SubmitConflict =
+type SubmitConflict =
   /** The record is no longer the version that the draft started from. */
   | { outcome: 'changed'; broadcast: StaffBroadcast }
   /** An earlier attempt with other content created the record. */
@@ -55,11 +56,6 @@ export async function submitLocalDraft(
     }
     throw error;
   }
-}
-
-/** Returns whether a request that failed with `error` may have taken effect. */
-export function isOutcomeUnknown({ status }: ApiError): boolean {
-  return status === null || status >= 500;
 }
 
 function addUnconfirmedAttempt(

@@ -30,11 +30,8 @@ export function useUploadHazardMap() {
   });
 }
 
-export function useDeleteHazardMap() {
-  return useMutation({
-    mutationFn: deleteHazardMap,
-    onSettled: refetchHazardMaps,
-  });
+export function removeHazardMapVersion(hazardMapId: string): Promise<void> {
+  return deleteHazardMap(hazardMapId).finally(refetchHazardMaps);
 }
 
 function refetchHazardMaps(): void {

@@ -30,7 +30,8 @@ export function useOrderPreview(command: OrderCommand) {
   return useQuery({
     queryKey: queryKeys.staff('evacuationOrders', 'preview', command),
     queryFn: () => previewOrderCommand(command),
-    staleTime: 'static',
+    // Without a preview there is nothing to protect, so reconnecting tries again.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
     gcTime: 0,
   });
 }

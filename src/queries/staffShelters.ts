@@ -31,12 +31,13 @@ export function useSaveShelter(stored: Shelter | undefined) {
   });
 }
 
-export function useDeleteShelter() {
-  return useMutation({
-    mutationFn: deleteShelter,
-    onSuccess: (_, shelterId) => replaceCachedShelters([shelterId], []),
-    onSettled: refetchShelters,
-  });
+export async function removeShelter(shelterId: string): Promise<void> {
+  try {
+    await deleteShelter(shelterId);
+    replaceCachedShelters([shelterId], []);
+  } finally {
+    refetchShelters();
+  }
 }
 
 export function useSetShelterStatus() {

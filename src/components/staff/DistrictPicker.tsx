@@ -40,7 +40,7 @@ export function DistrictPicker({
       <FieldError message={error} />
       <ChipGroup label={t('staffOrders.fields.districts')}>
         {offeredIds.length > 1 && (
-          <Chip
+          <DistrictChip
             label={
               districtIds ? t('common.all') : t('staffOrders.fields.wholeTown')
             }
@@ -49,7 +49,7 @@ export function DistrictPicker({
           />
         )}
         {offeredIds.map(id => (
-          <Chip
+          <DistrictChip
             key={id}
             label={getLabel?.(id) ?? getDistrictName(id, language)}
             isSelected={value.includes(id)}
@@ -59,4 +59,15 @@ export function DistrictPicker({
       </ChipGroup>
     </Section>
   );
+}
+
+interface DistrictChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** Always has an icon: a chip that widened when selected would move the next one under the finger. */
+function DistrictChip(props: DistrictChipProps) {
+  return <Chip {...props} icon={props.isSelected ? 'check' : 'add'} />;
 }

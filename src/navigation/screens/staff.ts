@@ -19,6 +19,8 @@ declare module '../routes' {
           broadcastId?: string;
           content?: Schemas['BroadcastContent'];
           localDraftId?: string;
+          /** Starts a new broadcast even though one is unsent. */
+          isBlank?: boolean;
         }
       | undefined;
     StaffBroadcastReview: { localDraftId: string };

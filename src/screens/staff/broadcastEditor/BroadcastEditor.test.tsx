@@ -1,20 +1,23 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import { bootstrapApp } from '../../../../test/bootstrapApp';
 import {
   buildStaffBroadcast,
   mockWrites,
 } from '../../../../test/factories/staffBroadcasts';
 import { buildPickedDocument } from '../../../../test/fakes';
 import { mockGetResponse } from '../../../../test/mockServer';
+import { pressButton } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import { MAX_AUDIO_BYTES } from '../../../broadcastEditing/audioUploadStore';
-import { useLocalDraftStore } from '../../../broadcastEditing/localDraftStore';
+import { toFormValues } from '../../../broadcastEditing/formValues';
+import {
+  createLocalDraft,
+  storeLocalDraft,
+  useLocalDraftStore,
+} from '../../../broadcastEditing/localDraftStore';
 import type { RouteParams } from '../../../navigation/routes';
 
 const broadcast = buildStaffBroadcast();
@@ -30,10 +33,6 @@ async function renderEditor(params?: RouteParams['StaffBroadcastEditor']) {
 
 function enterText(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 it.each([
@@ -127,4 +126,16 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.queryByText(document.name)).toBeNull();
+});
+
+it('keeps restored text when another broadcast is started', async () => {
+  const services = await bootstrapApp();
+  storeLocalDraft(createLocalDraft(toFormValues(broadcast, false), null));
+  signInAsStaff();
+  await renderRoute({ name: 'StaffBroadcastEditor' }, services);
+
+  await pressButton('New broadcast');
+
+  expect(screen.getByLabelText('Title (Japanese)')).toHaveDisplayValue('');
+  expect(useLocalDraftStore.getState().drafts).toHaveLength(1);
 });

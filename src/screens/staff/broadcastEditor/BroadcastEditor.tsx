@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   type FormValues,
@@ -28,9 +28,10 @@ import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
 import { spacing, useIsLargeText } from '../../../theme';
 import { AudioField } from './AudioField';
 import { CategoryField } from './CategoryField';
+import { ConflictDialog } from './ConflictDialog';
 import { PushField } from './PushField';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
-import { SubmitProblemDialog } from './SubmitProblemDialog';
+import { SaveFailureNotice } from './SaveFailureNotice';
 import { TranslationsSection } from './TranslationsSection';
 import { useDraftForm } from './useDraftForm';
 import { useSubmitDraft } from './useSubmitDraft';
@@ -48,8 +49,9 @@ export function BroadcastEditor({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { form, draft } = useDraftForm(createDraft);
-  const saveDraft = useSubmitDraft('draft');
+  const saveMutation = useSubmitDraft('draft');
   const [hasTemplateLink] = useState(
     draft.base === null && (isRestored || !hasText(draft.values)),
   );
@@ -58,12 +60,14 @@ export function BroadcastEditor({
 
   const submitAsDraft = (values: FormValues) => {
     Keyboard.dismiss();
-    saveDraft.mutate(
+    saveMutation.mutate(
       { ...draft, values },
       {
         onError: error => {
           if (applyFieldErrors(error, form.setError)) {
-            saveDraft.reset();
+            saveMutation.reset();
+          } else {
+            scrollViewRef.current?.scrollTo({ y: 0 });
           }
         },
       },
@@ -81,7 +85,7 @@ export function BroadcastEditor({
     <Button
       variant="secondary"
       label={t('staff.editor.saveDraft')}
-      isBusy={saveDraft.isPending}
+      isBusy={saveMutation.isPending}
       onPress={() => void form.handleSubmit(submitAsDraft)()}
     />
   );
@@ -89,6 +93,7 @@ export function BroadcastEditor({
   return (
     <Screen
       title={t(draft.base ? 'staff.editor.editTitle' : 'staff.broadcasts.new')}
+      scrollViewRef={scrollViewRef}
       footer={
         <>
           {hasErrors && <FieldError message={t('common.errors.invalid')} />}
@@ -96,7 +101,7 @@ export function BroadcastEditor({
             {!isLargeText && saveDraftButton}
             <Button
               label={t('staff.editor.review')}
-              isDisabled={saveDraft.isPending}
+              isDisabled={saveMutation.isPending}
               onPress={() => void form.handleSubmit(openReview)()}
             />
           </ButtonRow>
@@ -105,7 +110,10 @@ export function BroadcastEditor({
     >
       <FormProvider {...form}>
         {/* Text typed during a save would be lost when the editor closes. */}
-        <View style={[styles.fields, saveDraft.isPending && styles.locked]}>
+        <View style={[styles.fields, saveMutation.isPending && styles.locked]}>
+          {saveMutation.error && (
+            <SaveFailureNotice draft={draft} error={saveMutation.error} />
+          )}
           {isRestored && <RestoredDraftNotice draft={draft} />}
           {isPublished && <Notice message={t('staff.editor.correctionNote')} />}
           {hasTemplateLink && (
@@ -118,7 +126,9 @@ export function BroadcastEditor({
               />
             </ListGroup>
           )}
-          <CategoryField />
+          <View style={styles.category}>
+            <CategoryField />
+          </View>
           <FormTextField
             control={form.control}
             name="titleJa"
@@ -143,12 +153,17 @@ export function BroadcastEditor({
           {isLargeText && saveDraftButton}
         </View>
       </FormProvider>
-      <SubmitProblemDialog draft={draft} submission={saveDraft} />
+      <ConflictDialog
+        draft={draft}
+        result={saveMutation.data}
+        onClose={saveMutation.reset}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
+  category: { marginBottom: spacing.sm },
   locked: { pointerEvents: 'none' },
 });

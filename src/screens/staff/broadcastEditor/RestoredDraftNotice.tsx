@@ -7,20 +7,23 @@ import {
   type LocalDraft,
 } from '../../../broadcastEditing/localDraftStore';
 import { Button, ConfirmDialog, Notice } from '../../../components/common';
+import type { RouteParams } from '../../../navigation/routes';
 
+/** Offers to discard restored text, or to keep it for later and start another broadcast. */
 export function RestoredDraftNotice({ draft }: { draft: LocalDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [mayHaveBeenSent] = useState(draft.unconfirmedAttempts.length > 0);
 
-  const discard = () => {
+  const replaceEditor = (params: RouteParams['StaffBroadcastEditor']) =>
+    navigation.dispatch(StackActions.replace('StaffBroadcastEditor', params));
+
+  const discardDraft = () => {
     setIsConfirming(false);
     deleteLocalDraft(draft.id);
-    navigation.dispatch(
-      StackActions.replace('StaffBroadcastEditor', {
-        broadcastId: draft.base?.broadcastId,
-      }),
+    replaceEditor(
+      draft.base ? { broadcastId: draft.base.broadcastId } : { isBlank: true },
     );
   };
 
@@ -33,10 +36,17 @@ export function RestoredDraftNotice({ draft }: { draft: LocalDraft }) {
         message={mayHaveBeenSent ? t('staff.problem.unconfirmed') : undefined}
       >
         <Button
-          variant="secondary"
+          variant="dangerSecondary"
           label={t('staff.unsent.discard')}
           onPress={() => setIsConfirming(true)}
         />
+        {draft.base === null && (
+          <Button
+            variant="secondary"
+            label={t('staff.broadcasts.new')}
+            onPress={() => replaceEditor({ isBlank: true })}
+          />
+        )}
       </Notice>
       <ConfirmDialog
         isDestructive
@@ -44,7 +54,7 @@ export function RestoredDraftNotice({ draft }: { draft: LocalDraft }) {
         title={t('staff.unsent.discardTitle')}
         message={t('staff.record.irreversible')}
         confirmLabel={t('staff.unsent.discard')}
-        onConfirm={discard}
+        onConfirm={discardDraft}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/types';
-import { toFormValues } from '../../../broadcastEditing/formValues';
+import {
+  getSourceText,
+  toFormValues,
+} from '../../../broadcastEditing/formValues';
 import {
   createLocalDraft,
   findLocalDraft,
@@ -46,11 +49,19 @@ function findUnsentDraft({
   localDraftId,
   broadcastId,
   content,
+  isBlank,
 }: EditorParams): LocalDraft | undefined {
   if (localDraftId) {
     return findLocalDraft(({ id }) => id === localDraftId);
   }
-  return content
+  if (content) {
+    // The same text resumes its draft, whose idempotency key prevents a second broadcast.
+    return findLocalDraft(
+      ({ base, values }) =>
+        base === null && getSourceText(values) === getSourceText(content),
+    );
+  }
+  return isBlank
     ? undefined
     : findLocalDraft(({ base }) => base?.broadcastId === broadcastId);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toApiError } from '../../../api/errors';
 import { useAudioUploadStore } from '../../../broadcastEditing/audioUploadStore';
 import {
   listTranslations,
@@ -10,20 +11,16 @@ import {
   type LocalDraft,
   useLocalDraft,
 } from '../../../broadcastEditing/localDraftStore';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  Notice,
-  Screen,
-  Text,
-} from '../../../components/common';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { ListGroup, ListRow, Notice } from '../../../components/common';
+import { ReviewScreen } from '../../../components/staff/ReviewScreen';
+import { SendButton } from '../../../components/staff/SendButton';
+import { SendEffects } from '../../../components/staff/SendEffects';
+import { SendFailureNotice } from '../../../components/staff/SendFailureNotice';
 import { languages } from '../../../i18n/languages';
+import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useSystemStatus } from '../../../queries/systemStatus';
 import { BroadcastPreview } from '../broadcasts/BroadcastPreview';
-import { SubmitProblemDialog } from './SubmitProblemDialog';
+import { ConflictDialog } from './ConflictDialog';
 import { useSubmitDraft } from './useSubmitDraft';
 
 export function StaffBroadcastReviewScreen({
@@ -34,38 +31,44 @@ export function StaffBroadcastReviewScreen({
   const [initialDraft] = useState(storedDraft);
   const draft = storedDraft ?? initialDraft;
 
-  return draft ? <Review draft={draft} /> : null;
+  return draft ? <DraftReview draft={draft} /> : null;
 }
 
-function Review({ draft }: { draft: LocalDraft }) {
+function DraftReview({ draft }: { draft: LocalDraft }) {
   const { t } = useTranslation();
-  const publish = useSubmitDraft('published');
+  const publishMutation = useSubmitDraft('published');
   const audio = useAudioUploadStore(state => state.selections[draft.id]);
   const { values, base } = draft;
   const isCorrection = base?.isPublished ?? false;
   const isPushed = values.sendPush && !isCorrection;
+  const isUnconfirmed = draft.unconfirmedAttempts.length > 0;
 
   return (
-    <Screen
-      title={t('staff.editor.review')}
-      footer={
-        <>
-          <PushSummary isPushed={isPushed} />
-          <Button
-            icon="send"
-            variant={values.category === 'emergency' ? 'danger' : 'primary'}
-            label={t(
-              isCorrection
-                ? 'staff.review.publishCorrection'
-                : 'staff.review.publish',
-            )}
-            isBusy={publish.isPending}
-            onPress={() => publish.mutate(draft)}
-          />
-        </>
+    <ReviewScreen
+      sendError={publishMutation.error}
+      effects={<SendEffects isPushed={isPushed} />}
+      sendButton={
+        <SendButton
+          label={t(
+            isCorrection
+              ? 'staff.review.publishCorrection'
+              : 'staff.review.publish',
+          )}
+          isEmergency={values.category === 'emergency'}
+          isRetry={publishMutation.isError && isUnconfirmed}
+          isBusy={publishMutation.isPending}
+          onPress={() => publishMutation.mutate(draft)}
+        />
       }
     >
-      <CoverageNotice draft={draft} />
+      {publishMutation.error ? (
+        <SendFailureNotice
+          isUnconfirmed={isUnconfirmed}
+          reason={getWriteErrorMessage(toApiError(publishMutation.error))}
+        />
+      ) : (
+        <CoverageNotice draft={draft} />
+      )}
       <BroadcastPreview
         content={toBroadcastContent(values)}
         isPushed={isPushed}
@@ -91,8 +94,12 @@ function Review({ draft }: { draft: LocalDraft }) {
           />
         )}
       </ListGroup>
-      <SubmitProblemDialog draft={draft} submission={publish} />
-    </Screen>
+      <ConflictDialog
+        draft={draft}
+        result={publishMutation.data}
+        onClose={publishMutation.reset}
+      />
+    </ReviewScreen>
   );
 }
 
@@ -115,21 +122,5 @@ function CoverageNotice({ draft: { values } }: { draft: LocalDraft }) {
           : 'staff.translations.note',
       )}
     />
-  );
-}
-
-function PushSummary({ isPushed }: { isPushed: boolean }) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const count = useSystemStatus().data?.connectedDeviceCount;
-  const pushMessage =
-    count === undefined
-      ? t('staff.review.notifies')
-      : t('staff.review.notifiesCount', { count, number: formatNumber(count) });
-
-  return (
-    <Text variant="secondary" color="textSecondary" align="center">
-      {isPushed ? pushMessage : t('staff.delivery.none')}
-    </Text>
   );
 }

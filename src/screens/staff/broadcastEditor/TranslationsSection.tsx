@@ -9,8 +9,6 @@ import {
   listTranslations,
   MAX_BODY_LENGTH,
   MAX_TITLE_LENGTH,
-  type TranslationLanguage,
-  translationLanguages,
   type TranslationState,
 } from '../../../broadcastEditing/formValues';
 import {
@@ -23,6 +21,10 @@ import {
   Section,
 } from '../../../components/common';
 import { nativeLanguageNames } from '../../../i18n/languages';
+import {
+  type TranslationLanguage,
+  translationLanguages,
+} from '../../../i18n/translationLanguages';
 
 const stateIcons: Record<TranslationState, IconName> = {
   empty: 'add',

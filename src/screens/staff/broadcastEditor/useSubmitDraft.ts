@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -9,16 +8,8 @@ import type {
 } from '../../../broadcastEditing/localDraftStore';
 import { submitLocalDraft } from '../../../broadcastEditing/submitLocalDraft';
 import { showToast } from '../../../components/common';
-import type { RouteName } from '../../../navigation/routes';
 import { cacheSavedBroadcast } from '../../../queries/staffBroadcasts';
-
-const RETURN_ROUTES: string[] = [
-  'Home',
-  'StaffConsole',
-  'StaffBroadcasts',
-] satisfies RouteName[];
-
-export type SubmitMutation = ReturnType<typeof useSubmitDraft>;
+import { useOpenRecord } from './useOpenRecord';
 
 /** Saves a draft's text, then starts its audio upload and opens the record. */
 export function useSubmitDraft(status: SaveAttempt['status']) {
@@ -38,34 +29,4 @@ export function useSubmitDraft(status: SaveAttempt['status']) {
       openRecord(result.broadcast.id);
     },
   });
-}
-
-/**
- * Replaces the template, editor and review screens with a broadcast's record,
- * so that Back cannot return to text that was already sent. It does nothing if
- * the editor was closed while the request was pending.
- */
-export function useOpenRecord() {
-  const navigation = useNavigation();
-
-  return (broadcastId: string) => {
-    const routes = navigation.getState()?.routes ?? [];
-    if (!routes.some(({ name }) => name === 'StaffBroadcastEditor')) {
-      return;
-    }
-    const returnIndex = routes
-      .map(({ name }) => RETURN_ROUTES.includes(name))
-      .lastIndexOf(true);
-    navigation.dispatch(
-      CommonActions.reset({
-        index: returnIndex + 1,
-        routes: [
-          ...routes
-            .slice(0, returnIndex + 1)
-            .map(({ key, name, params }) => ({ key, name, params })),
-          { name: 'StaffBroadcast', params: { broadcastId } },
-        ],
-      }),
-    );
-  };
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffBroadcast } from '../../../api/staffBroadcasts';
 import { Button, ButtonRow, showToast } from '../../../components/common';
+import { RemovalDialog } from '../../../components/staff/RemovalDialog';
 import {
   deleteDraftBroadcast,
   withdrawPublishedBroadcast,
 } from '../../../queries/staffBroadcasts';
-import { RemovalDialog } from './RemovalDialog';
 
 /** A draft can be deleted. A published broadcast can only be withdrawn. */
 export function RecordActions({ broadcast }: { broadcast: StaffBroadcast }) {
@@ -52,7 +52,7 @@ export function RecordActions({ broadcast }: { broadcast: StaffBroadcast }) {
               : 'staff.record.withdraw.message',
           )}
           confirmLabel={t(`staff.record.${action}.label`)}
-          remove={() =>
+          sendRequest={() =>
             isDraft
               ? deleteDraftBroadcast(broadcast.id)
               : withdrawPublishedBroadcast(broadcast.id)

@@ -22,12 +22,12 @@ import {
   ProgressBar,
   Text,
 } from '../../../components/common';
+import { RemovalDialog } from '../../../components/staff/RemovalDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { removeBroadcastAudio } from '../../../queries/staffBroadcasts';
 import { spacing } from '../../../theme';
 import { formatDuration } from '../../../utils/time';
-import { RemovalDialog } from './RemovalDialog';
 import { useAudioPicker } from './useAudioPicker';
 
 /** A saved broadcast's recording: add, replace or remove it, with the upload's progress. */
@@ -80,7 +80,7 @@ export function RecordAudio({ broadcast }: { broadcast: StaffBroadcast }) {
           title={t('staff.audio.removeTitle')}
           message={t('staff.record.irreversible')}
           confirmLabel={t('common.delete')}
-          remove={() => removeBroadcastAudio(id)}
+          sendRequest={() => removeBroadcastAudio(id)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AsOfLabel,
+  InlineError,
   ListGroup,
   ListRow,
   Section,
@@ -16,12 +17,16 @@ import { ActiveOrderCard } from '../orders/ActiveOrderCard';
 export function ActiveOrdersSection() {
   const { t } = useTranslation();
   const query = useStaffOrders();
-  const isConfirmed = useIsOnline() && query.isSuccess;
+  const isOnline = useIsOnline();
+  const isConfirmed = isOnline && query.isSuccess;
   const orders = query.data?.items ?? [];
 
   return (
     <Section title={t('staffOrders.active.title')}>
       <StaffQueryError query={query} />
+      {!isOnline && query.isSuccess && (
+        <InlineError isRetrying={query.isFetching} onRetry={query.refetch} />
+      )}
       {query.isPending && <SkeletonCards count={1} />}
       {!isConfirmed && orders.length > 0 && (
         <AsOfLabel asOf={query.dataUpdatedAt} />

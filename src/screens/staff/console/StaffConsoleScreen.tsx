@@ -12,7 +12,7 @@ import { queryKeys } from '../../../queries/queryKeys';
 import { ActiveOrdersSection } from './ActiveOrdersSection';
 import { RecordsSection } from './RecordsSection';
 import { SystemStatusSection } from './SystemStatusSection';
-import { UnsentDraftsSection } from './UnsentDraftsSection';
+import { UnsentSection } from './UnsentSection';
 
 export function StaffConsoleScreen({
   navigation,
@@ -48,7 +48,7 @@ export function StaffConsoleScreen({
         />
       </ButtonRow>
       <ActiveOrdersSection />
-      <UnsentDraftsSection />
+      <UnsentSection />
       <RecordsSection />
       <SystemStatusSection />
     </Screen>

@@ -15,6 +15,7 @@ import {
 import { StaffQueryError } from '../../../components/staff/StaffQueryError';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSystemStatus } from '../../../queries/systemStatus';
+import { useIsOnline } from '../../../queries/useIsOnline';
 import { sizes, spacing, type Tone, useIsLargeText } from '../../../theme';
 
 type FeedStatus = Schemas['FeedStatus'];
@@ -27,12 +28,16 @@ const feedTones: Record<FeedStatus['state'], Tone> = {
   notConfigured: 'neutral',
 };
 
-/** After a failed refresh the rows are hidden, because "Current" might no longer be true. */
+/** Offline or after a failed refresh the rows are hidden, because "Current" might no longer be true. */
 export function SystemStatusSection() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const query = useSystemStatus();
+  const isOnline = useIsOnline();
 
+  if (!isOnline) {
+    return null;
+  }
   return (
     <Section title={t('staff.status.title')}>
       <StaffQueryError query={query} />

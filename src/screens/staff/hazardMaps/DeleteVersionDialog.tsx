@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { toApiError } from '../../../api/errors';
 import type { HazardMap } from '../../../api/hazardMaps';
-import {
-  ConfirmDialog,
-  FieldError,
-  showToast,
-} from '../../../components/common';
-import { getErrorMessage } from '../../../i18n/errorMessages';
-import { useDeleteHazardMap } from '../../../queries/staffHazardMaps';
+import { showToast } from '../../../components/common';
+import { RemovalDialog } from '../../../components/staff/RemovalDialog';
+import { removeHazardMapVersion } from '../../../queries/staffHazardMaps';
 
 interface DeleteVersionDialogProps {
   version: HazardMap;
@@ -24,18 +19,10 @@ export function DeleteVersionDialog({
   onClose,
 }: DeleteVersionDialogProps) {
   const { t } = useTranslation();
-  const deleteHazardMap = useDeleteHazardMap();
   const remainingVersion = versions.find(({ id }) => id !== version.id);
 
-  function handleDeleted() {
-    showToast(t('staffShelters.maps.deleted'), 'success');
-    onClose();
-  }
-
   return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
+    <RemovalDialog
       title={t('staffShelters.maps.deleteTitle', { number: version.version })}
       message={
         remainingVersion
@@ -45,17 +32,9 @@ export function DeleteVersionDialog({
           : t('staffShelters.maps.deleteLastMessage')
       }
       confirmLabel={t('common.delete')}
-      isBusy={deleteHazardMap.isPending}
-      onConfirm={() =>
-        deleteHazardMap.mutate(version.id, { onSuccess: handleDeleted })
-      }
-      onCancel={onClose}
-    >
-      {deleteHazardMap.error && (
-        <FieldError
-          message={getErrorMessage(toApiError(deleteHazardMap.error))}
-        />
-      )}
-    </ConfirmDialog>
+      sendRequest={() => removeHazardMapVersion(version.id)}
+      onRemoved={() => showToast(t('staffShelters.maps.deleted'))}
+      onClose={onClose}
+    />
   );
 }

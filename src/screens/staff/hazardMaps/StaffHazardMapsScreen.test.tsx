@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { buildHazardMap } from '../../../../test/factories/shelters';
@@ -8,6 +8,7 @@ import {
   mockGetResponse,
   mockServer,
 } from '../../../../test/mockServer';
+import { pressButton } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 
@@ -18,10 +19,6 @@ async function renderVersions(...versions: number[]) {
   signInAsStaff();
   const { services } = await renderRoute({ name: 'StaffHazardMaps' });
   return services;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pickFile(sizeBytes: number) {

@@ -13,8 +13,9 @@ import {
   showToast,
 } from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import { useUploadHazardMap } from '../../../queries/staffHazardMaps';
+import { useStaffSessionStatus } from '../../../queries/staffSession';
 import type { PickedDocument } from '../../../services';
 
 interface UploadDialogProps {
@@ -33,6 +34,7 @@ export function UploadDialog({
 }: UploadDialogProps) {
   const { t } = useTranslation();
   const { formatFileSize, formatNumber } = useFormatters();
+  const isSignedIn = useStaffSessionStatus() === 'signedIn';
   const upload = useUploadHazardMap();
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController>(null);
@@ -60,7 +62,7 @@ export function UploadDialog({
   }
 
   function handlePublished() {
-    showToast(t('staffShelters.maps.published'), 'success');
+    showToast(t('staffShelters.maps.published'));
     onClose();
   }
 
@@ -71,10 +73,31 @@ export function UploadDialog({
 
   return (
     <Dialog
-      isVisible
+      // A dialog would cover the sign-in form. The file stays selected.
+      isVisible={isSignedIn}
       title={t(`hazardMaps.name.${kind}`)}
       message={
         fileErrorMessage ? undefined : t('staffShelters.maps.publishMessage')
+      }
+      footer={
+        <>
+          {!fileErrorMessage && (
+            <Button
+              label={
+                upload.isPending
+                  ? progressLabel
+                  : t('staffShelters.maps.publish')
+              }
+              isBusy={upload.isPending}
+              onPress={startUpload}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={fileErrorMessage ? t('common.close') : t('common.cancel')}
+            onPress={cancelUpload}
+          />
+        </>
       }
       onCancel={cancelUpload}
     >
@@ -93,22 +116,8 @@ export function UploadDialog({
       )}
       <FieldError
         message={
-          fileErrorMessage ?? (error ? getErrorMessage(error) : undefined)
+          fileErrorMessage ?? (error ? getWriteErrorMessage(error) : undefined)
         }
-      />
-      {!fileErrorMessage && (
-        <Button
-          label={
-            upload.isPending ? progressLabel : t('staffShelters.maps.publish')
-          }
-          isBusy={upload.isPending}
-          onPress={startUpload}
-        />
-      )}
-      <Button
-        variant="secondary"
-        label={fileErrorMessage ? t('common.close') : t('common.cancel')}
-        onPress={cancelUpload}
       />
     </Dialog>
   );

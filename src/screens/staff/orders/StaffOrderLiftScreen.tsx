@@ -35,11 +35,12 @@ export function StaffOrderLiftScreen({
   const query = useStaffOrders();
   const [reason, setReason] = useState<Schemas['OrderLiftReason']>('ended');
   const [selectedIds, setSelectedIds] = useState(order.districtIds);
+  const [isChecking, setIsChecking] = useState(false);
 
   const activeOrders = query.data?.items ?? [order];
-  const activeOrder = activeOrders.find(
-    ({ broadcastId }) => broadcastId === order.broadcastId,
-  );
+  const isSameOrder = ({ broadcastId }: Schemas['EvacuationOrder']) =>
+    broadcastId === order.broadcastId;
+  const activeOrder = activeOrders.find(isSameOrder);
   if (!activeOrder) {
     return (
       <Screen title={t('staffOrders.lift.title')}>
@@ -71,6 +72,32 @@ export function StaffOrderLiftScreen({
       : district;
   }
 
+  /**
+   * A retraction whose response was lost may have restored an earlier order,
+   * which the same command would retract too. So the order must still be current.
+   */
+  async function checkIsRetractable(): Promise<boolean> {
+    setIsChecking(true);
+    const { data, isError } = await query.refetch();
+    setIsChecking(false);
+    const current = data?.items.find(isSameOrder);
+    return (
+      !isError && districtIds.every(id => current?.districtIds.includes(id))
+    );
+  }
+
+  async function openReview() {
+    const isValid = reason === 'ended' || (await checkIsRetractable());
+    if (isValid && navigation.isFocused()) {
+      navigation.navigate('StaffOrderReview', {
+        command: {
+          kind: 'lift',
+          input: { hazard: order.hazard, districtIds, reason },
+        },
+      });
+    }
+  }
+
   return (
     <Screen
       title={t('staffOrders.lift.title')}
@@ -78,14 +105,8 @@ export function StaffOrderLiftScreen({
         <Button
           label={t('staffOrders.editor.review')}
           isDisabled={districtIds.length === 0}
-          onPress={() =>
-            navigation.navigate('StaffOrderReview', {
-              command: {
-                kind: 'lift',
-                input: { hazard: order.hazard, districtIds, reason },
-              },
-            })
-          }
+          isBusy={isChecking}
+          onPress={() => void openReview()}
         />
       }
     >

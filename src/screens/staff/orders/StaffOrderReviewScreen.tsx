@@ -1,34 +1,30 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
-import { toApiError } from '../../../api/errors';
+import { type ApiError, toApiError } from '../../../api/errors';
+import { isOutcomeUnknown } from '../../../api/writeOutcome';
 import {
-  Button,
-  EmptyState,
   Notice,
   Screen,
   showToast,
   SkeletonCards,
 } from '../../../components/common';
 import { LanguageTexts } from '../../../components/staff/LanguageTexts';
+import { ReviewScreen } from '../../../components/staff/ReviewScreen';
+import { SendButton } from '../../../components/staff/SendButton';
+import { SendEffects } from '../../../components/staff/SendEffects';
+import { SendFailureNotice } from '../../../components/staff/SendFailureNotice';
 import { StaffQueryError } from '../../../components/staff/StaffQueryError';
 import { languages } from '../../../i18n/languages';
+import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import type { ScreenProps } from '../../../navigation/routes';
 import { getCommandEffect } from '../../../orders/orderCommand';
 import {
   useOrderPreview,
   useSendOrderCommand,
 } from '../../../queries/staffOrders';
-import { useIsLargeText } from '../../../theme';
-import { CommandEffects } from './CommandEffects';
-import {
-  getRefusal,
-  isOutcomeUnknown,
-  isReviewOutdated,
-} from './commandFailure';
-import { SendCommandButton } from './SendCommandButton';
-import { SendFailureNotice } from './SendFailureNotice';
+import { getRefusal, isReviewOutdated } from './commandFailure';
+import { CommandRefusal } from './CommandRefusal';
 
 /** Shows the server's text for an order action, and sends the action. */
 export function StaffOrderReviewScreen({
@@ -37,12 +33,11 @@ export function StaffOrderReviewScreen({
 }: ScreenProps<'StaffOrderReview'>) {
   const { command } = route.params;
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const scrollViewRef = useRef<ScrollView>(null);
   const previewQuery = useOrderPreview(command);
   const sendMutation = useSendOrderCommand(command);
+  // A retry that is refused before its key is looked up, as with a 401, settles nothing.
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
 
-  const title = t('staffOrders.review.title');
   const effect = getCommandEffect(command);
   const sendError = sendMutation.error && toApiError(sendMutation.error);
   const refusal =
@@ -52,54 +47,48 @@ export function StaffOrderReviewScreen({
     try {
       await sendMutation.mutateAsync(revision);
     } catch (error) {
-      handleSendError(error);
+      handleSendError(toApiError(error));
       return;
     }
-    showToast(t(`staffOrders.review.sent.${effect}`), 'success');
+    showToast(t(`staffOrders.review.sent.${effect}`));
     if (navigation.isFocused()) {
       navigation.popTo('StaffConsole');
     }
   }
 
-  function handleSendError(error: unknown) {
+  function handleSendError(error: ApiError) {
     if (!navigation.isFocused()) {
       showToast(t('staffOrders.review.unconfirmed'), 'error');
-      return;
-    }
-    scrollViewRef.current?.scrollTo({ y: 0 });
-    if (isReviewOutdated(toApiError(error))) {
+    } else if (isOutcomeUnknown(error)) {
+      setIsUnconfirmed(true);
+    } else if (isReviewOutdated(error)) {
+      setIsUnconfirmed(false);
       void previewQuery.refetch();
     }
   }
 
+  const failureNotice = sendError && (
+    <SendFailureNotice
+      isUnconfirmed={isUnconfirmed}
+      reason={
+        isReviewOutdated(sendError)
+          ? t('staffOrders.review.conflict')
+          : getWriteErrorMessage(sendError)
+      }
+    />
+  );
+
   if (refusal) {
     return (
-      <Screen title={title}>
-        <EmptyState
-          icon="block"
-          tone="caution"
-          title={t('staffOrders.review.notSent')}
-          message={t(`staffOrders.refusals.${refusal}`)}
-        >
-          <Button
-            label={t('common.edit')}
-            onPress={() => navigation.goBack()}
-          />
-          <Button
-            variant="secondary"
-            label={t('staffOrders.backToConsole')}
-            onPress={() => navigation.popTo('StaffConsole')}
-          />
-        </EmptyState>
+      <Screen title={t('staffOrders.review.title')}>
+        <CommandRefusal refusal={refusal} />
       </Screen>
     );
   }
   if (!previewQuery.isSuccess || previewQuery.isFetching) {
     return (
-      <Screen title={title}>
-        {sendError && (
-          <Notice tone="emergency" title={t('staffOrders.review.notSent')} />
-        )}
+      <Screen title={t('staffOrders.review.title')}>
+        {failureNotice}
         {previewQuery.isError ? (
           <StaffQueryError query={previewQuery} />
         ) : (
@@ -111,27 +100,33 @@ export function StaffOrderReviewScreen({
 
   const { broadcasts, notifications, revision } = previewQuery.data;
   return (
-    <Screen
-      title={title}
-      scrollViewRef={scrollViewRef}
-      footer={
-        <>
-          {!isLargeText && <CommandEffects command={command} />}
-          <SendCommandButton
-            command={command}
-            isRetry={sendError !== null && isOutcomeUnknown(sendError)}
-            isBusy={sendMutation.isPending || sendMutation.isSuccess}
-            onPress={() => void sendCommand(revision)}
-          />
-        </>
+    <ReviewScreen
+      sendError={sendMutation.error}
+      effects={
+        <SendEffects
+          isPushed
+          openedShelterCount={
+            command.kind === 'issue' ? command.input.shelterIds.length : 0
+          }
+        />
+      }
+      sendButton={
+        <SendButton
+          label={t(`staffOrders.review.submit.${effect}`, {
+            level: command.kind === 'lift' ? undefined : command.input.level,
+          })}
+          isEmergency={effect !== 'ended'}
+          isRetry={isUnconfirmed}
+          isBusy={sendMutation.isPending || sendMutation.isSuccess}
+          onPress={() => void sendCommand(revision)}
+        />
       }
     >
-      {sendError && <SendFailureNotice error={sendError} />}
+      {failureNotice}
       {!sendError && languages.every(language => broadcasts[language]) && (
-        <Notice tone="success" title={t('staffOrders.review.complete')} />
+        <Notice tone="success" title={t('staff.review.complete')} />
       )}
       <LanguageTexts broadcasts={broadcasts} notifications={notifications} />
-      {isLargeText && <CommandEffects command={command} />}
-    </Screen>
+    </ReviewScreen>
   );
 }

@@ -27,11 +27,6 @@ export function getRefusal({
   return undefined;
 }
 
-/** Whether the command may have been applied although the request failed. */
-export function isOutcomeUnknown({ status }: ApiError): boolean {
-  return status === null || status >= 500;
-}
-
 /** Whether the reviewed text no longer matches the server's state. */
 export function isReviewOutdated({ status }: ApiError): boolean {
   return status === 409 || status === 422;

@@ -45,7 +45,7 @@ export function StaffShelterImportScreen({
       added: countRows(report, 'add'),
       updated: countRows(report, 'update'),
     };
-    showToast(t('staffShelters.import.done', counts), 'success');
+    showToast(t('staffShelters.import.done', counts));
     navigation.goBack();
   }
 

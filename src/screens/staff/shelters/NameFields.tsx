@@ -13,8 +13,9 @@ import {
   RowContent,
 } from '../../../components/common';
 import { nativeLanguageNames } from '../../../i18n/languages';
+import { translationLanguages } from '../../../i18n/translationLanguages';
 import { spacing } from '../../../theme';
-import { type ShelterForm, translationLanguages } from './shelterForm';
+import type { ShelterForm } from './shelterForm';
 
 export function NameFields({ form: { control } }: { form: ShelterForm }) {
   const { t } = useTranslation();

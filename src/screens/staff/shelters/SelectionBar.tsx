@@ -21,7 +21,7 @@ export function SelectionBar({ shelters, onClear }: SelectionBarProps) {
   const title = t('staffShelters.list.selected', { number: shelters.length });
 
   function handleSaved() {
-    showToast(t('staffShelters.status.saved'), 'success');
+    showToast(t('staffShelters.status.saved'));
     onClear();
   }
 

@@ -8,10 +8,16 @@ import type { ScrollView } from 'react-native';
 import { toApiError } from '../../../api/errors';
 import type { Shelter } from '../../../api/shelters';
 import type { Schemas } from '../../../api/types';
-import { Button, Notice, Screen, showToast } from '../../../components/common';
+import {
+  Button,
+  FieldError,
+  Notice,
+  Screen,
+  showToast,
+} from '../../../components/common';
 import { DiscardChangesGuard } from '../../../components/staff/DiscardChangesGuard';
 import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import {
   fetchLatestShelter,
   useSaveShelter,
@@ -19,7 +25,7 @@ import {
 import { DeleteShelterButton } from './DeleteShelterButton';
 import { LocationFields } from './LocationFields';
 import { NameFields } from './NameFields';
-import { shelterFormSchema, toFormValues } from './shelterForm';
+import { isInputSaved, shelterFormSchema, toFormValues } from './shelterForm';
 import { UsageFields } from './UsageFields';
 
 interface ShelterEditorProps {
@@ -40,7 +46,7 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
     resolver: zodResolver(shelterFormSchema),
     defaultValues: toFormValues(shelter),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   // In an effect, so that DiscardChangesGuard has been released first.
   useEffect(() => {
@@ -49,34 +55,47 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
     }
   }, [isFinished, navigation]);
 
+  function finishSaving() {
+    showToast(t('staffShelters.editor.saved'));
+    setIsFinished(true);
+  }
+
+  function showError(message: string | undefined) {
+    setErrorMessage(message);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   async function saveInput(input: Schemas['ShelterInput']) {
     setErrorMessage(undefined);
     try {
       await saveShelter.mutateAsync(input);
-      showToast(t('staffShelters.editor.saved'), 'success');
-      setIsFinished(true);
+      finishSaving();
     } catch (error) {
       const apiError = toApiError(error);
-      const isMerged =
-        apiError.code === 'version_conflict' && (await mergeLatestVersion());
-      setErrorMessage(
-        isMerged ? t('staffShelters.editor.merged') : getErrorMessage(apiError),
-      );
-      if (!applyFieldErrors(error, form.setError)) {
-        scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+      if (shelter && apiError.code === 'version_conflict') {
+        await resolveConflict(shelter.id, input);
+      } else if (!applyFieldErrors(error, form.setError)) {
+        showError(getWriteErrorMessage(apiError));
       }
     }
   }
 
   /** Loads the other person's changes into the fields that were not edited here. */
-  async function mergeLatestVersion(): Promise<boolean> {
-    const latest =
-      shelter && (await fetchLatestShelter(shelter.id).catch(() => undefined));
-    if (latest) {
+  async function resolveConflict(
+    shelterId: string,
+    input: Schemas['ShelterInput'],
+  ) {
+    const latest = await fetchLatestShelter(shelterId).catch(() => undefined);
+    if (!latest) {
+      showError(t('common.errors.conflict'));
+    } else if (isInputSaved(input, latest)) {
+      // The conflict is with an earlier attempt whose response was lost.
+      finishSaving();
+    } else {
       form.reset(toFormValues(latest), { keepDirtyValues: true });
       onReload?.(latest);
+      showError(t('staffShelters.editor.merged'));
     }
-    return latest !== undefined;
   }
 
   return (
@@ -88,14 +107,21 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
       }
       scrollViewRef={scrollViewRef}
       footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSubmitting}
-          onPress={() => form.handleSubmit(saveInput)()}
-        />
+        <>
+          {Object.keys(errors).length > 0 && (
+            <FieldError message={t('common.errors.invalid')} />
+          )}
+          <Button
+            label={t('common.save')}
+            isBusy={isSubmitting}
+            onPress={() => void form.handleSubmit(saveInput)()}
+          />
+        </>
       }
     >
-      {errorMessage && <Notice isAlert tone="caution" message={errorMessage} />}
+      {errorMessage && (
+        <Notice isAlert tone="emergency" message={errorMessage} />
+      )}
       <NameFields form={form} />
       <LocationFields form={form} />
       <UsageFields form={form} />

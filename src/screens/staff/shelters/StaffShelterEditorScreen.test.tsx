@@ -1,11 +1,12 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildShelter } from '../../../../test/factories/shelters';
+import type { FakeServices } from '../../../../test/fakes';
 import { mockGetResponse } from '../../../../test/mockServer';
+import { pressButton } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import type { MapCoordinate } from '../../../components/maps/mapMessages';
-import type { FakeServices } from '../../../../test/fakes';
 
 async function renderEditor(shelter = buildShelter()) {
   mockGetResponse('/shelters', { items: [shelter] });
@@ -16,10 +17,6 @@ async function renderEditor(shelter = buildShelter()) {
   });
   await screen.findByLabelText('Name in Japanese');
   return services;
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function pressMap({ webView }: FakeServices, coordinate: MapCoordinate) {

@@ -34,7 +34,7 @@ describe('StaffSheltersScreen', () => {
     await userEvent.press(screen.getByRole('radio', { name: 'Open' }));
 
     expect(
-      await screen.findByText(/The change was not confirmed/),
+      await screen.findByText(/^The change was not confirmed/),
     ).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Not open' })).toBeChecked();
   });
@@ -61,7 +61,7 @@ describe('StaffSheltersScreen', () => {
 
     await userEvent.press(screen.getByRole('button', { name: 'Not open' }));
 
-    await screen.findByText(/The change was not confirmed/);
+    await screen.findByText(/^The change was not confirmed/);
     expect(screen.getByText('Set the status of 2 selected')).toBeOnTheScreen();
   });
 

@@ -7,9 +7,10 @@ import type { Shelter } from '../../../api/shelters';
 import {
   FieldError,
   MAX_HEADER_FONT_SCALE,
+  showToast,
   Text,
 } from '../../../components/common';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import { useSetShelterStatus } from '../../../queries/staffShelters';
 import type { ShelterStatus } from '../../../shelters/shelterStatus';
 import {
@@ -59,11 +60,21 @@ export function StatusControl({
   const [lastChoice, setLastChoice] = useState<StatusChoice>();
   const hasValue = value !== undefined;
 
-  function saveChoice(choice: StatusChoice) {
-    setLastChoice(choice);
-    setStatus.mutate(buildStatusInput(shelters, choice), {
-      onSuccess: onSaved,
+  function describeFailure(error: unknown): string {
+    return t('staffShelters.status.failed', {
+      reason: getWriteErrorMessage(toApiError(error)) ?? '',
     });
+  }
+
+  async function saveChoice(choice: StatusChoice) {
+    setLastChoice(choice);
+    try {
+      await setStatus.mutateAsync(buildStatusInput(shelters, choice));
+      onSaved?.();
+    } catch (error) {
+      // A request takes seconds to fail, by when this control may be out of view.
+      showToast(`${label}\n${describeFailure(error)}`, 'error');
+    }
   }
 
   return (
@@ -87,7 +98,7 @@ export function StatusControl({
               aria-checked={hasValue ? isSelected : undefined}
               aria-busy={isSaving}
               disabled={setStatus.isPending}
-              onPress={() => saveChoice(choice)}
+              onPress={() => void saveChoice(choice)}
               style={({ pressed }) => [
                 styles.choice,
                 isLargeText && styles.halfWidth,
@@ -121,11 +132,7 @@ export function StatusControl({
         })}
       </View>
       {setStatus.error && (
-        <FieldError
-          message={t('staffShelters.status.failed', {
-            reason: getErrorMessage(toApiError(setStatus.error)),
-          })}
-        />
+        <FieldError message={describeFailure(setStatus.error)} />
       )}
     </View>
   );

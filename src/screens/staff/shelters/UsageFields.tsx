@@ -9,10 +9,10 @@ import {
   ListGroup,
   Section,
 } from '../../../components/common';
+import { shelterHazards } from '../../../shelters/shelterFilters';
 import {
   designations,
   facilities,
-  hazards,
   type ShelterForm,
   shelterTypes,
 } from './shelterForm';
@@ -47,7 +47,7 @@ export function UsageFields({ form: { control } }: { form: ShelterForm }) {
         <CheckboxList
           control={control}
           name="hazards"
-          options={hazards.map(value => ({
+          options={shelterHazards.map(value => ({
             value,
             title: t(`common.hazards.${value}`),
           }))}

@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { Shelter } from '../../../api/shelters';
 import type { Schemas } from '../../../api/types';
 import type { MapCoordinate } from '../../../components/maps/mapMessages';
-import { languages } from '../../../i18n/languages';
+import { translationLanguages } from '../../../i18n/translationLanguages';
+import { shelterHazards } from '../../../shelters/shelterFilters';
 import { findDistrict, townConfig } from '../../../town/townConfig';
 import { countCharacters } from '../../../utils/text';
 
@@ -15,7 +16,6 @@ const CAPACITY_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)$/;
 const DEGREES_PATTERN = /^\d+(\.\d+)?$/;
 
 export const shelterTypes = ['shelter', 'base'] as const;
-export const hazards = ['flood', 'landslide', 'earthquake'] as const;
 export const designations = [
   'emergencySite',
   'residentialShelter',
@@ -27,9 +27,6 @@ export const facilities = [
   'pets',
   'generator',
 ] as const;
-export const translationLanguages = languages.filter(
-  language => language !== 'ja',
-);
 
 const textSchema = z
   .string()
@@ -78,7 +75,7 @@ export const shelterFormSchema = z.object({
       capacity => capacity === null || capacity <= MAX_CAPACITY,
       capacityError,
     ),
-  hazards: z.array(z.enum(hazards)),
+  hazards: z.array(z.enum(shelterHazards)),
   facilities: z.array(z.enum(facilities)),
 }) satisfies z.ZodType<Schemas['ShelterInput']>;
 
@@ -110,6 +107,21 @@ export function toFormValues(shelter?: Shelter): ShelterFormValues {
     hazards: shelter?.hazards ?? [],
     facilities: shelter?.facilities ?? [],
   };
+}
+
+/** Returns whether `shelter` already has every value of `input`. */
+export function isInputSaved(
+  input: Schemas['ShelterInput'],
+  shelter: Shelter,
+): boolean {
+  return serializeValues({ ...shelter, ...input }) === serializeValues(shelter);
+}
+
+/** Sorts the lists, whose order has no meaning. */
+function serializeValues(shelter: Shelter): string {
+  return JSON.stringify(toFormValues(shelter), (_key, value: unknown) =>
+    Array.isArray(value) ? value.map(String).sort() : value,
+  );
 }
 
 /** Returns null unless both texts are degrees inside the town. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Dialog, RadioRow } from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -24,30 +24,34 @@ export function DateDialog({ dayIndex, onSelect, onCancel }: DateDialogProps) {
   const title = t('staffOrders.fields.date');
 
   return (
-    <Dialog isVisible title={title} onCancel={onCancel}>
-      <ScrollView nestedScrollEnabled style={styles.list}>
-        <View role="radiogroup" aria-label={title}>
-          {DAY_OFFSETS.map(offset => todayIndex + offset).map(option => (
-            <RadioRow
-              key={option}
-              title={formatDay(
-                toInstant({ dayIndex: option, minuteOfDay: null }),
-              )}
-              isSelected={option === dayIndex}
-              onSelect={() => onSelect(option)}
-            />
-          ))}
-        </View>
-      </ScrollView>
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={onCancel}
-      />
+    <Dialog
+      isVisible
+      title={title}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      }
+      onCancel={onCancel}
+    >
+      <View role="radiogroup" aria-label={title} style={styles.list}>
+        {DAY_OFFSETS.map(offset => todayIndex + offset).map(option => (
+          <RadioRow
+            key={option}
+            title={formatDay(
+              toInstant({ dayIndex: option, minuteOfDay: null }),
+            )}
+            isSelected={option === dayIndex}
+            onSelect={() => onSelect(option)}
+          />
+        ))}
+      </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { maxHeight: 360, marginHorizontal: -spacing.lg },
+  list: { marginHorizontal: -spacing.lg },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../../api/types';
+import { categories } from '../../../broadcastEditing/formValues';
 import {
+  categoryStyles,
   IconTile,
   ListGroup,
   ListRow,
@@ -15,16 +16,7 @@ import { StaffQueryError } from '../../../components/staff/StaffQueryError';
 import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useBroadcastTemplates } from '../../../queries/broadcastTemplates';
-import { useIsLargeText, type Tone } from '../../../theme';
-
-const CATEGORY_SECTIONS: {
-  category: Schemas['BroadcastCategory'];
-  tone: Tone;
-}[] = [
-  { category: 'emergency', tone: 'emergency' },
-  { category: 'evacuation', tone: 'caution' },
-  { category: 'general', tone: 'info' },
-];
+import { useIsLargeText } from '../../../theme';
 
 const TEMPLATE_ICONS: Partial<Record<string, IconName>> = {
   strongEarthquake: 'earthquake',
@@ -60,7 +52,7 @@ export function StaffTemplatesScreen({
       <StaffQueryError query={query} />
       {query.isPending && <SkeletonCards />}
       {query.data &&
-        CATEGORY_SECTIONS.map(({ category, tone }) => (
+        categories.map(category => (
           <Section key={category} title={t(`common.categories.${category}`)}>
             <ListGroup>
               {query.data
@@ -73,7 +65,7 @@ export function StaffTemplatesScreen({
                       !isLargeText && (
                         <IconTile
                           icon={TEMPLATE_ICONS[template.id] ?? 'campaign'}
-                          tone={tone}
+                          tone={categoryStyles[category].tone}
                           size={36}
                         />
                       )

@@ -1,11 +1,13 @@
 import { minutesInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
   ButtonRow,
-  ChipSelect,
+  Chip,
+  ChipGroup,
   Dialog,
   Section,
 } from '../../../components/common';
@@ -18,16 +20,10 @@ interface TimeDialogProps {
 
 const MINUTE_STEP = 5;
 
-const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
-  value: hour,
-  label: String(hour),
-}));
-const MINUTE_OPTIONS = Array.from(
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from(
   { length: minutesInHour / MINUTE_STEP },
-  (_, index) => ({
-    value: index * MINUTE_STEP,
-    label: String(index * MINUTE_STEP).padStart(2, '0'),
-  }),
+  (_, index) => index * MINUTE_STEP,
 );
 
 export function TimeDialog({
@@ -45,36 +41,75 @@ export function TimeDialog({
     <Dialog
       isVisible
       title={t('staffOrders.fields.japanTime')}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={onCancel}
+          />
+          <Button
+            label={t('staffOrders.fields.done')}
+            isDisabled={hour === null}
+            onPress={() => onSelect((hour ?? 0) * minutesInHour + minute)}
+          />
+        </ButtonRow>
+      }
       onCancel={onCancel}
     >
-      <Section title={t('staffOrders.fields.hour')}>
-        <ChipSelect
-          label={t('staffOrders.fields.hour')}
-          options={HOUR_OPTIONS}
-          value={hour}
-          onChange={setHour}
-        />
-      </Section>
-      <Section title={t('staffOrders.fields.minute')}>
-        <ChipSelect
-          label={t('staffOrders.fields.minute')}
-          options={MINUTE_OPTIONS}
-          value={minute}
-          onChange={setMinute}
-        />
-      </Section>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onCancel}
-        />
-        <Button
-          label={t('staffOrders.fields.done')}
-          isDisabled={hour === null}
-          onPress={() => onSelect((hour ?? 0) * minutesInHour + minute)}
-        />
-      </ButtonRow>
+      <NumberGrid
+        title={t('staffOrders.fields.hour')}
+        options={HOURS}
+        digitCount={1}
+        value={hour}
+        onChange={setHour}
+      />
+      <NumberGrid
+        title={t('staffOrders.fields.minute')}
+        options={MINUTES}
+        digitCount={2}
+        value={minute}
+        onChange={setMinute}
+      />
     </Dialog>
   );
 }
+
+interface NumberGridProps {
+  title: string;
+  options: number[];
+  /** Shorter numbers get leading zeros. */
+  digitCount: number;
+  value: number | null;
+  onChange: (value: number) => void;
+}
+
+function NumberGrid({
+  title,
+  options,
+  digitCount,
+  value,
+  onChange,
+}: NumberGridProps) {
+  return (
+    <Section title={title}>
+      <ChipGroup role="radiogroup" label={title}>
+        {options.map(option => (
+          <Chip
+            key={option}
+            role="radio"
+            label={String(option).padStart(digitCount, '0')}
+            isSelected={option === value}
+            onPress={() => onChange(option)}
+            style={styles.cell}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Four columns divide both 24 hours and 12 steps of minutes.
+  cell: { flexBasis: '21%', flexGrow: 1, paddingHorizontal: 0 },
+});

@@ -1,11 +1,9 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { HttpResponse } from 'msw';
 
-import {
-  getApiUrl,
-  mockGetResponse,
-  mockServer,
-} from '../../../../test/mockServer';
+import { mockWrites } from '../../../../test/factories/staffBroadcasts';
+import { mockGetResponse } from '../../../../test/mockServer';
+import { pressButton, pressControl } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import type { BroadcastTemplate } from '../../../api/broadcastTemplates';
@@ -30,35 +28,24 @@ function renderForm(parameters: BroadcastTemplate['parameters']) {
   });
 }
 
-/** Returns the request bodies. */
-function mockRendering(): unknown[] {
-  const bodies: unknown[] = [];
-  mockServer.use(
-    http.post(
-      getApiUrl(`${TEMPLATES_PATH}/waterOutage/render`),
-      async ({ request }) => {
-        bodies.push(await request.json());
-        return HttpResponse.json({
-          titleJa: '断水のお知らせ',
-          bodyJa: '断水します。',
-          category: 'general',
-          translations: {},
-        });
-      },
-    ),
+function mockRendering() {
+  return mockWrites(
+    'post',
+    `${TEMPLATES_PATH}/waterOutage/render`,
+    HttpResponse.json({
+      titleJa: '断水のお知らせ',
+      bodyJa: '断水します。',
+      category: 'general',
+      translations: {},
+    }),
   );
-  return bodies;
-}
-
-async function press(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function selectHour(fieldTitle: string, hour: string) {
   const field = within(await screen.findByLabelText(fieldTitle));
   await userEvent.press(field.getByText('Time'));
-  await press('radio', hour);
-  await press('button', 'Done');
+  await pressControl('radio', hour);
+  await pressButton('Done');
 }
 
 beforeEach(() => signInAsStaff('editor'));
@@ -70,7 +57,7 @@ describe('StaffTemplatesScreen', () => {
     });
     await renderRoute({ name: 'StaffTemplates' });
 
-    await press('button', 'Water outage');
+    await pressButton('Water outage');
 
     expect(
       await screen.findByRole('checkbox', { name: 'Whole town' }),
@@ -82,7 +69,7 @@ describe('StaffTemplateFormScreen', () => {
   it('names each missing argument', async () => {
     await renderForm(['districtIds', 'shelterIds', 'startsAt']);
 
-    await press('button', 'Create the text');
+    await pressButton('Create the text');
 
     expect(
       await screen.findByText('Choose at least one district.'),
@@ -96,7 +83,7 @@ describe('StaffTemplateFormScreen', () => {
     await selectHour('Start', '13');
     await selectHour('End', '9');
 
-    await press('button', 'Create the text');
+    await pressButton('Create the text');
 
     expect(
       await screen.findByText('The end must be after the start.'),
@@ -104,23 +91,23 @@ describe('StaffTemplateFormScreen', () => {
   });
 
   it('sends the chosen time as Japan time', async () => {
-    const bodies = mockRendering();
+    const writes = mockRendering();
     await renderForm(['startsAt']);
     await selectHour('Date and time', '2');
 
-    await press('button', 'Create the text');
+    await pressButton('Create the text');
 
     await screen.findByDisplayValue('断水のお知らせ');
-    expect(bodies).toEqual([
+    expect(writes.map(({ body }) => body)).toEqual([
       { startsAt: expect.stringMatching(/T17:00:00\.000Z$/) as string },
     ]);
   });
 
   it('keeps the choices when the server cannot be reached', async () => {
     await renderForm(['districtIds']);
-    await press('checkbox', 'Narato');
+    await pressControl('checkbox', 'Narato');
 
-    await press('button', 'Create the text');
+    await pressButton('Create the text');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
     expect(screen.getByRole('checkbox', { name: 'Narato' })).toBeChecked();

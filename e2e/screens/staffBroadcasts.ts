@@ -1,30 +1,27 @@
 import type { Schemas } from '../../src/api/types';
+import { findText, getButton, getProgressBar } from '../pages/locators';
 import {
-  createIdempotencyParams,
-  type Device,
-  getData,
-  getSeedFilePath,
-  publishBroadcast,
-  type ScreenState,
-  type StaffApi,
-} from '../support';
-import {
+  BROADCAST_TEXT,
   chooseRecording,
   editAsColleague,
   fillBroadcast,
   getBodyField,
-  getButton,
   getTitleField,
+  RECORDING,
   reviewAndPublish,
   selectCategory,
-} from '../support/broadcastEditor';
+} from '../pages/staffBroadcasts';
+import {
+  type Device,
+  getData,
+  publishBroadcast,
+  type ScreenState,
+  type StaffApi,
+} from '../support';
+import { issueOrder } from '../support/orders';
 
-const TEXT = {
-  titleJa: '楢戸地区で建物火災',
-  bodyJa:
-    'こちらは、防災若葉です。楢戸地区で、建物火災が発生しました。現場には近づかないでください。',
-};
-const RECORDING = getSeedFilePath('earthquake.mp3');
+const STUBBED_RECORD_PATH = '/staff/broadcasts/stubbed';
+const STUBBED_RECORD_PARAMS = { broadcastId: 'stubbed' };
 
 async function findSample(
   staffApi: StaffApi,
@@ -48,43 +45,11 @@ function openSample(name: string, status: Schemas['BroadcastStatus']) {
 
 async function composeEmergency(device: Device): Promise<void> {
   await selectCategory(device, 'emergency');
-  await fillBroadcast(device, TEXT);
+  await fillBroadcast(device, BROADCAST_TEXT);
   await chooseRecording(device, RECORDING);
 }
 
-const signInStates: ScreenState[] = [
-  {
-    name: 'sign-in',
-    route: { name: 'StaffSignIn' },
-    getReadyElement: device =>
-      getButton(device, device.t('staff.signIn.submit')),
-  },
-  {
-    name: 'sign-in-refused',
-    route: { name: 'StaffSignIn' },
-    act: async device => {
-      await device.page.getByRole('textbox').first().fill('a@wakaba.example');
-      await device.page.locator('input[type=password]').fill('incorrect');
-      await getButton(device, device.t('staff.signIn.submit')).click();
-    },
-    getReadyElement: ({ page, t }) =>
-      page.getByText(t('staff.signIn.invalidCredentials')),
-  },
-];
-
-const signedInStates: ScreenState[] = [
-  {
-    name: 'console',
-    arrange: ({ server }) => server.setScenario('typhoon'),
-    route: { name: 'StaffConsole' },
-    getReadyElement: ({ page, t }) => page.getByText(t('staff.status.weather')),
-  },
-  {
-    name: 'console-error',
-    route: { name: 'StaffConsole' },
-    responses: { '/staff/system-status': 503 },
-    getReadyElement: device => getButton(device, device.t('common.retry')),
-  },
+const states: ScreenState[] = [
   {
     name: 'list',
     route: { name: 'StaffBroadcasts' },
@@ -94,19 +59,50 @@ const signedInStates: ScreenState[] = [
     name: 'list-loading',
     route: { name: 'StaffBroadcasts' },
     responses: { '/staff/broadcasts': 'pending' },
-    getReadyElement: ({ page }) => page.getByRole('progressbar'),
+    getReadyElement: getProgressBar,
   },
   {
     name: 'list-empty',
     seed: 'minimal',
     route: { name: 'StaffBroadcasts' },
-    getReadyElement: ({ page, t }) => page.getByText(t('broadcasts.empty')),
+    getReadyElement: findText('broadcasts.empty'),
   },
   {
     name: 'list-error',
     route: { name: 'StaffBroadcasts' },
     responses: { '/staff/broadcasts': 503 },
-    getReadyElement: device => getButton(device, device.t('common.retry')),
+    getReadyElement: findText('common.retry'),
+  },
+  {
+    name: 'list-offline',
+    route: { name: 'StaffBroadcasts' },
+    act: async device => {
+      await device.page.getByText('町民体育館の臨時休館').waitFor();
+      await device.setOnline(false);
+    },
+    getReadyElement: findText('common.offline'),
+  },
+  {
+    name: 'editor-loading',
+    route: { name: 'StaffBroadcastEditor', params: STUBBED_RECORD_PARAMS },
+    responses: { [STUBBED_RECORD_PATH]: 'pending' },
+    getReadyElement: getProgressBar,
+  },
+  {
+    name: 'editor-error',
+    route: { name: 'StaffBroadcastEditor', params: STUBBED_RECORD_PARAMS },
+    responses: { [STUBBED_RECORD_PATH]: 503 },
+    getReadyElement: findText('common.retry'),
+  },
+  {
+    name: 'editor-offline',
+    route: { name: 'StaffBroadcastEditor' },
+    act: async device => {
+      await fillBroadcast(device, BROADCAST_TEXT);
+      await device.setOnline(false);
+      await getButton(device, device.t('staff.editor.saveDraft')).click();
+    },
+    getReadyElement: findText('staff.problem.unconfirmed'),
   },
   {
     name: 'editor',
@@ -121,18 +117,16 @@ const signedInStates: ScreenState[] = [
       await getTitleField(device).fill('あ'.repeat(81));
       await getButton(device, device.t('staff.editor.saveDraft')).click();
     },
-    getReadyElement: ({ page, t }) =>
-      page.getByText(t('common.fieldErrors.required')),
+    getReadyElement: findText('common.fieldErrors.required'),
   },
   {
     name: 'editor-restored',
     route: { name: 'StaffBroadcastEditor' },
     act: async device => {
-      await fillBroadcast(device, TEXT);
+      await fillBroadcast(device, BROADCAST_TEXT);
       await device.launch({ name: 'StaffBroadcastEditor' });
     },
-    getReadyElement: ({ page, t }) =>
-      page.getByText(t('staff.unsent.restored')),
+    getReadyElement: findText('staff.unsent.restored'),
   },
   {
     name: 'editor-outdated-translations',
@@ -141,8 +135,7 @@ const signedInStates: ScreenState[] = [
       await getBodyField(device).fill('クマは、山へ戻りました。');
       await device.page.getByRole('radio', { name: 'English' }).click();
     },
-    getReadyElement: ({ page, t }) =>
-      page.getByText(t('staff.translations.outdatedTitle')),
+    getReadyElement: findText('staff.translations.outdatedTitle'),
   },
   {
     name: 'editor-conflict',
@@ -170,17 +163,45 @@ const signedInStates: ScreenState[] = [
     name: 'review-offline',
     route: { name: 'StaffBroadcastEditor' },
     act: async device => {
-      await fillBroadcast(device, TEXT);
+      await fillBroadcast(device, BROADCAST_TEXT);
       await device.setOnline(false);
       await reviewAndPublish(device);
     },
-    getReadyElement: ({ page, t }) =>
-      page.getByText(t('staff.problem.unconfirmed')),
+    getReadyElement: findText('staffOrders.review.unconfirmed'),
   },
   {
     name: 'record-published',
     arrange: openSample('StaffBroadcast', 'published'),
-    getReadyElement: ({ page, t }) => page.getByText(t('staff.audio.replace')),
+    getReadyElement: findText('staff.audio.replace'),
+  },
+  {
+    name: 'record-loading',
+    route: { name: 'StaffBroadcast', params: STUBBED_RECORD_PARAMS },
+    responses: { [STUBBED_RECORD_PATH]: 'pending' },
+    getReadyElement: getProgressBar,
+  },
+  {
+    name: 'record-offline',
+    arrange: openSample('StaffBroadcast', 'draft'),
+    act: async device => {
+      await getButton(device, device.t('staff.record.editDraft')).waitFor();
+      await device.setOnline(false);
+      await chooseRecording(device, RECORDING);
+    },
+    getReadyElement: findText('staff.audio.failed'),
+  },
+  {
+    name: 'record-error',
+    route: { name: 'StaffBroadcast', params: STUBBED_RECORD_PARAMS },
+    responses: { [STUBBED_RECORD_PATH]: 503 },
+    getReadyElement: findText('common.retry'),
+  },
+  {
+    name: 'record-withdrawal',
+    arrange: openSample('StaffBroadcast', 'published'),
+    act: device =>
+      getButton(device, device.t('staff.record.withdraw.label')).click(),
+    getReadyElement: findText('staff.record.withdraw.title'),
   },
   {
     name: 'record-uploading',
@@ -197,25 +218,14 @@ const signedInStates: ScreenState[] = [
   {
     name: 'record-active-order',
     arrange: async ({ staffApi }) => {
-      const { broadcastId } = await getData(
-        staffApi.POST('/staff/evacuation-orders', {
-          params: createIdempotencyParams(),
-          body: {
-            level: 4,
-            hazard: 'landslide',
-            districtIds: ['narato'],
-            shelterIds: [],
-          },
-        }),
-      );
+      const { broadcastId } = await issueOrder(staffApi);
       return { name: 'StaffBroadcast', params: { broadcastId } };
     },
-    getReadyElement: ({ page, t }) =>
-      page.getByText(t('staff.record.orderActive')),
+    getReadyElement: findText('staff.record.orderActive'),
   },
 ];
 
-export const screenStates: ScreenState[] = [
-  ...signInStates,
-  ...signedInStates.map(state => ({ ...state, staffRole: 'admin' as const })),
-];
+export const screenStates = states.map<ScreenState>(state => ({
+  staffRole: 'editor',
+  ...state,
+}));

@@ -1,27 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
 
-import { toApiError } from '../../../api/errors';
-import { ConfirmDialog, Notice } from '../../../components/common';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import { toApiError } from '../../api/errors';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { ConfirmDialog, Notice } from '../common';
 
-interface RemovalDialogProps {
+interface RemovalDialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmLabel: string;
-  remove: () => Promise<unknown>;
+  sendRequest: () => Promise<unknown>;
   onRemoved?: () => void;
   onClose: () => void;
 }
 
 /** Confirms a destructive request. After a failure it stays open, so confirming again retries. */
 export function RemovalDialog({
-  remove,
+  sendRequest,
   onRemoved,
   onClose,
+  children,
   ...texts
 }: RemovalDialogProps) {
   const removal = useMutation({
-    mutationFn: remove,
+    mutationFn: sendRequest,
     onSuccess: () => {
       onClose();
       onRemoved?.();
@@ -50,6 +52,7 @@ export function RemovalDialog({
           message={getErrorMessage(toApiError(removal.error))}
         />
       )}
+      {children}
     </ConfirmDialog>
   );
 }

@@ -1,76 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { toApiError } from '../../../api/errors';
 import type { StaffBroadcast } from '../../../api/staffBroadcasts';
 import {
   deleteLocalDraft,
   type LocalDraft,
   rebaseLocalDraft,
 } from '../../../broadcastEditing/localDraftStore';
-import {
-  isOutcomeUnknown,
-  type SubmitConflict,
-} from '../../../broadcastEditing/submitLocalDraft';
-import {
-  Button,
-  ConfirmDialog,
-  Dialog,
-  Text,
-} from '../../../components/common';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { SubmitResult } from '../../../broadcastEditing/submitLocalDraft';
+import { Button, Dialog, Text } from '../../../components/common';
 import { radii, spacing, useTheme } from '../../../theme';
 import { StatusBadge } from '../broadcasts/StatusBadge';
-import { type SubmitMutation, useOpenRecord } from './useSubmitDraft';
-
-interface SubmitProblemDialogProps {
-  draft: LocalDraft;
-  submission: SubmitMutation;
-}
-
-/** Explains a failed or conflicting submission. Closing it keeps the text. */
-export function SubmitProblemDialog({
-  draft,
-  submission,
-}: SubmitProblemDialogProps) {
-  const { t } = useTranslation();
-  const { data: result, error, reset } = submission;
-
-  if (result && result.outcome !== 'saved') {
-    return <ConflictDialog draft={draft} conflict={result} onClose={reset} />;
-  }
-  const apiError = error && toApiError(error);
-  // The sign-in form replaces the screen when the session has expired.
-  if (!apiError || apiError.status === 401) {
-    return null;
-  }
-  return (
-    <ConfirmDialog
-      isVisible
-      title={getErrorMessage(apiError)}
-      message={t(
-        isOutcomeUnknown(apiError)
-          ? 'staff.problem.unconfirmed'
-          : 'staff.problem.notSaved',
-      )}
-      confirmLabel={t('common.retry')}
-      cancelLabel={t('common.close')}
-      onConfirm={() => submission.mutate(draft)}
-      onCancel={reset}
-    />
-  );
-}
+import { useOpenRecord } from './useOpenRecord';
 
 interface ConflictDialogProps {
   draft: LocalDraft;
-  conflict: SubmitConflict;
+  /** The dialog is visible while this is a conflict. */
+  result: SubmitResult | undefined;
   onClose: () => void;
 }
 
-function ConflictDialog({ draft, conflict, onClose }: ConflictDialogProps) {
+/** Explains a submission that conflicts with the saved record. Closing it keeps the text. */
+export function ConflictDialog({
+  draft,
+  result,
+  onClose,
+}: ConflictDialogProps) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const saved = conflict.outcome === 'uneditable' ? null : conflict.broadcast;
+
+  if (!result || result.outcome === 'saved') {
+    return null;
+  }
+  const saved = result.outcome === 'uneditable' ? null : result.broadcast;
 
   const keepText = (base: StaffBroadcast | null) => {
     rebaseLocalDraft(draft, base);
@@ -86,8 +48,8 @@ function ConflictDialog({ draft, conflict, onClose }: ConflictDialogProps) {
   return (
     <Dialog
       isVisible
-      title={t(`staff.conflict.${conflict.outcome}.title`)}
-      message={t(`staff.conflict.${conflict.outcome}.message`)}
+      title={t(`staff.conflict.${result.outcome}.title`)}
+      message={t(`staff.conflict.${result.outcome}.message`)}
       onCancel={onClose}
     >
       {saved && <SavedVersion broadcast={saved} />}
@@ -98,7 +60,7 @@ function ConflictDialog({ draft, conflict, onClose }: ConflictDialogProps) {
             onPress={() => keepText(saved)}
           />
         )}
-        {conflict.outcome !== 'changed' && (
+        {result.outcome !== 'changed' && (
           <Button
             variant={saved ? 'secondary' : 'primary'}
             label={t('staff.conflict.keepAsNew')}

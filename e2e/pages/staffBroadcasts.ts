@@ -1,12 +1,28 @@
 import type { Locator } from '@playwright/test';
 
 import type { Schemas } from '../../src/api/types';
-import type { Device } from './device';
-import { createIdempotencyParams, type StaffApi } from './staffApi';
+import {
+  createIdempotencyParams,
+  type Device,
+  getData,
+  getSeedFilePath,
+  type StaffApi,
+} from '../support';
+import { getButton } from './locators';
 
-/** Locates the visible button with exactly this label; stacked screens stay in the page. */
-export function getButton({ page }: Device, label: string): Locator {
-  return page.getByRole('button', { name: label, exact: true }).last();
+export const BROADCAST_TEXT = {
+  titleJa: '強い地震が発生しました',
+  bodyJa: '落ち着いて、身の安全を確保してください。',
+};
+export const RECORDING = getSeedFilePath('earthquake.mp3');
+
+export async function openNewBroadcast(device: Device): Promise<void> {
+  await device.signInAsStaff('editor');
+  await getButton(device, device.t('staff.broadcasts.new')).click();
+}
+
+export async function listRecords(staffApi: StaffApi) {
+  return (await getData(staffApi.GET('/staff/broadcasts'))).items;
 }
 
 export function getTitleField({ page, t }: Device): Locator {
