@@ -120,10 +120,7 @@ export class StaffOrdersPage {
   }
 
   async openReview(): Promise<void> {
-    await getButton(
-      this.device,
-      this.device.t('staffOrders.editor.review'),
-    ).click();
+    await getButton(this.device, this.device.t('staff.editor.review')).click();
   }
 
   getSendButton(

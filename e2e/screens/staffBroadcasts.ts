@@ -156,8 +156,11 @@ const states: ScreenState[] = [
       await composeEmergency(device);
       await getButton(device, device.t('staff.editor.review')).click();
     },
-    getReadyElement: device =>
-      getButton(device, device.t('staff.review.publish')),
+    getReadyElement: ({ page, t }) =>
+      page.getByRole('button', {
+        name: t('staff.review.publish'),
+        disabled: false,
+      }),
   },
   {
     name: 'review-offline',
@@ -167,7 +170,7 @@ const states: ScreenState[] = [
       await device.setOnline(false);
       await reviewAndPublish(device);
     },
-    getReadyElement: findText('staffOrders.review.unconfirmed'),
+    getReadyElement: findText('staff.review.unconfirmed'),
   },
   {
     name: 'record-published',

@@ -84,8 +84,7 @@ const states: ScreenState[] = [
   {
     name: 'editor-invalid',
     route: { name: 'StaffOrderEditor' },
-    act: device =>
-      getButton(device, device.t('staffOrders.editor.review')).click(),
+    act: device => getButton(device, device.t('staff.editor.review')).click(),
     getReadyElement: findText('staffOrders.required.level'),
   },
   {
@@ -179,7 +178,7 @@ const states: ScreenState[] = [
     name: 'review-offline',
     route: REVIEW_ROUTE,
     act: device => sendOrder(device, () => device.setOnline(false)),
-    getReadyElement: findText('staffOrders.review.unconfirmed'),
+    getReadyElement: findText('staff.review.unconfirmed'),
   },
   {
     name: 'review-conflict',

@@ -20,9 +20,9 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
     <ConfirmDialog
       isDestructive
       isVisible={blockedAction !== undefined}
-      title={t('staffShelters.discard.title')}
-      confirmLabel={t('staffShelters.discard.confirm')}
-      cancelLabel={t('staffShelters.discard.cancel')}
+      title={t('staff.discard.title')}
+      confirmLabel={t('staff.discard.confirm')}
+      cancelLabel={t('staff.discard.cancel')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(undefined)}
     />

@@ -37,7 +37,7 @@ export function LanguageTexts({
       {availableLanguages.length > 1 && (
         <ChipSelect
           isScrollable
-          label={t('staffOrders.review.language')}
+          label={t('staff.review.language')}
           options={availableLanguages.map(value => ({
             value,
             label: nativeLanguageNames[value],
@@ -48,7 +48,7 @@ export function LanguageTexts({
         />
       )}
       {notification && (
-        <Section title={t('staffOrders.review.lockScreen')}>
+        <Section title={t('staff.review.lockScreen')}>
           <Card style={styles.notification}>
             {!isLargeText && <AppMark />}
             <View style={styles.notificationTexts}>
@@ -67,7 +67,7 @@ export function LanguageTexts({
         </Section>
       )}
       {broadcast && (
-        <Section title={t('staffOrders.review.fullText')}>
+        <Section title={t('staff.review.fullText')}>
           <Card>
             <Text variant="bodyStrong" language={language}>
               {broadcast.title}

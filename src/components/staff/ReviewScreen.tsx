@@ -36,7 +36,7 @@ export function ReviewScreen({
 
   return (
     <Screen
-      title={t('staffOrders.review.title')}
+      title={t('staff.review.title')}
       scrollViewRef={scrollViewRef}
       footer={
         <>

@@ -39,7 +39,7 @@ export function SendEffects({
   ];
   return (
     <Text variant="secondary" color="textSecondary" align="center">
-      {effects.filter(Boolean).join(' · ')}
+      {effects.filter(Boolean).join('\n')}
     </Text>
   );
 }

@@ -14,10 +14,7 @@ export function SendFailureNotice({
   reason,
 }: SendFailureNoticeProps) {
   const { t } = useTranslation();
-  const sentences = [
-    reason,
-    isUnconfirmed && t('staffOrders.review.retryIsSafe'),
-  ];
+  const sentences = [isUnconfirmed && t('staff.review.retryIsSafe'), reason];
 
   return (
     <Notice
@@ -25,8 +22,8 @@ export function SendFailureNotice({
       tone="emergency"
       title={
         isUnconfirmed
-          ? t('staffOrders.review.unconfirmed')
-          : t('staffOrders.review.notSent')
+          ? t('staff.review.unconfirmed')
+          : t('staff.review.notSent')
       }
       message={sentences.filter(Boolean).join('\n')}
     />

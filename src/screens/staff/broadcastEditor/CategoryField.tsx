@@ -6,11 +6,7 @@ import {
   type FormValues,
   isPushedByDefault,
 } from '../../../broadcastEditing/formValues';
-import {
-  categoryStyles,
-  ChipSelect,
-  Section,
-} from '../../../components/common';
+import { ChipSelect, Section } from '../../../components/common';
 
 /** Choosing a category also sets the send-push box to that category's default. */
 export function CategoryField() {
@@ -25,7 +21,6 @@ export function CategoryField() {
         options={categories.map(value => ({
           value,
           label: t(`common.categories.${value}`),
-          icon: categoryStyles[value].icon,
         }))}
         value={field.value}
         onChange={category => {

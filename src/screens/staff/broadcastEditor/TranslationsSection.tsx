@@ -25,6 +25,7 @@ import {
   type TranslationLanguage,
   translationLanguages,
 } from '../../../i18n/translationLanguages';
+import { useIsLargeText } from '../../../theme';
 
 const stateIcons: Record<TranslationState, IconName> = {
   empty: 'add',
@@ -34,6 +35,7 @@ const stateIcons: Record<TranslationState, IconName> = {
 
 export function TranslationsSection() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { control, getValues, setValue } = useFormContext<FormValues>();
   const values = useWatch({ control, compute: (all: FormValues) => all });
   const { errors } = useFormState({ control, name: 'translations' });
@@ -68,6 +70,7 @@ export function TranslationsSection() {
         </Notice>
       )}
       <ChipSelect
+        isScrollable={isLargeText}
         label={t('staff.translations.title')}
         options={translationLanguages.map(language => ({
           value: language,

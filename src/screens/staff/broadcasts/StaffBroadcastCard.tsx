@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StaffBroadcast } from '../../../api/staffBroadcasts';
 import { Card, CategoryBadge, Text } from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { formatDuration } from '../../../utils/time';
 import { StatusBadge } from './StatusBadge';
 
@@ -17,6 +17,7 @@ export function StaffBroadcastCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const details = [
     formatDateTime(broadcast.airedAt ?? broadcast.updatedAt),
     t('staff.broadcasts.languageCount', {
@@ -47,7 +48,7 @@ export function StaffBroadcastCard({
         {broadcast.titleJa}
       </Text>
       <Text variant="secondary" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
+        {details.filter(Boolean).join(isLargeText ? '\n' : ' · ')}
       </Text>
     </Card>
   );

@@ -81,7 +81,7 @@ function FeedRow({ icon, title, status }: FeedRowProps) {
     <View accessible style={styles.row}>
       {!isLargeText && <Icon name={icon} />}
       <View style={styles.content}>
-        <Text>{title}</Text>
+        <Text style={styles.title}>{title}</Text>
         <Badge
           tone={feedTones[status.state]}
           label={t(`staff.status.states.${status.state}`, {
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  title: { flexShrink: 1 },
   content: {
     flex: 1,
     flexDirection: 'row',

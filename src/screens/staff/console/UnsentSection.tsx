@@ -54,7 +54,7 @@ function DraftRow({ draft }: { draft: LocalDraft }) {
       title={title || t('staff.unsent.untitled')}
       titleLanguage={title ? 'ja' : undefined}
       titleColor={isUnconfirmed ? 'caution' : undefined}
-      subtitle={isUnconfirmed ? t('staffOrders.review.unconfirmed') : undefined}
+      subtitle={isUnconfirmed ? t('staff.review.unconfirmed') : undefined}
       onPress={() =>
         navigation.navigate('StaffBroadcastEditor', { localDraftId: draft.id })
       }

@@ -81,6 +81,15 @@ export function UploadDialog({
       }
       footer={
         <>
+          {upload.isPending && (
+            <ProgressBar progress={progress} label={progressLabel} />
+          )}
+          <FieldError
+            message={
+              fileErrorMessage ??
+              (error ? getWriteErrorMessage(error) : undefined)
+            }
+          />
           {!fileErrorMessage && (
             <Button
               label={
@@ -109,14 +118,6 @@ export function UploadDialog({
           document.sizeBytes === null
             ? undefined
             : formatFileSize(document.sizeBytes)
-        }
-      />
-      {upload.isPending && (
-        <ProgressBar progress={progress} label={progressLabel} />
-      )}
-      <FieldError
-        message={
-          fileErrorMessage ?? (error ? getWriteErrorMessage(error) : undefined)
         }
       />
     </Dialog>

@@ -13,7 +13,7 @@ export function CommandRefusal({ refusal }: { refusal: Refusal }) {
     <EmptyState
       icon="block"
       tone="caution"
-      title={t('staffOrders.review.notSent')}
+      title={t('staff.review.notSent')}
       message={t(`staffOrders.refusals.${refusal}`)}
     >
       <Button label={t('common.edit')} onPress={() => navigation.goBack()} />

@@ -113,9 +113,7 @@ export function StaffOrderEditorScreen({
           : t('staffOrders.editor.issueTitle')
       }
       scrollViewRef={scrollViewRef}
-      footer={
-        <Button label={t('staffOrders.editor.review')} onPress={submitForm} />
-      }
+      footer={<Button label={t('staff.editor.review')} onPress={submitForm} />}
     >
       {changedOrder && (
         <Card>

@@ -103,7 +103,7 @@ export function StaffOrderLiftScreen({
       title={t('staffOrders.lift.title')}
       footer={
         <Button
-          label={t('staffOrders.editor.review')}
+          label={t('staff.editor.review')}
           isDisabled={districtIds.length === 0}
           isBusy={isChecking}
           onPress={() => void openReview()}

@@ -58,7 +58,7 @@ export function StaffOrderReviewScreen({
 
   function handleSendError(error: ApiError) {
     if (!navigation.isFocused()) {
-      showToast(t('staffOrders.review.unconfirmed'), 'error');
+      showToast(t('staff.review.unconfirmed'), 'error');
     } else if (isOutcomeUnknown(error)) {
       setIsUnconfirmed(true);
     } else if (isReviewOutdated(error)) {
@@ -80,17 +80,20 @@ export function StaffOrderReviewScreen({
 
   if (refusal) {
     return (
-      <Screen title={t('staffOrders.review.title')}>
+      <Screen title={t('staff.review.title')}>
         <CommandRefusal refusal={refusal} />
       </Screen>
     );
   }
   if (!previewQuery.isSuccess || previewQuery.isFetching) {
     return (
-      <Screen title={t('staffOrders.review.title')}>
+      <Screen title={t('staff.review.title')}>
         {failureNotice}
         {previewQuery.isError ? (
-          <StaffQueryError query={previewQuery} />
+          <StaffQueryError
+            query={previewQuery}
+            message={sendError ? undefined : t('staff.review.notSent')}
+          />
         ) : (
           <SkeletonCards />
         )}

@@ -14,6 +14,7 @@ import {
 } from '../../../components/common';
 import { usePickDocument } from '../../../hooks/usePickDocument';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
   useImportShelters,
@@ -60,7 +61,7 @@ export function StaffShelterImportScreen({
           <>
             {importShelters.error && (
               <FieldError
-                message={getErrorMessage(toApiError(importShelters.error))}
+                message={getWriteErrorMessage(toApiError(importShelters.error))}
               />
             )}
             <Button

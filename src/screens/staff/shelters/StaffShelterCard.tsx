@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Shelter } from '../../../api/shelters';
-import { Card, CheckboxRow, IconButton } from '../../../components/common';
+import {
+  Button,
+  Card,
+  CheckboxRow,
+  IconButton,
+} from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLanguage } from '../../../i18n';
 import { getShelterName } from '../../../shelters/shelterName';
 import { getShelterStatus } from '../../../shelters/shelterStatus';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { getDistrictName } from '../../../town/townConfig';
 import { StatusControl } from './StatusControl';
 
@@ -29,6 +34,7 @@ export const StaffShelterCard = memo(function StaffShelterCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { formatTimestamp } = useFormatters();
 
   const name = getShelterName(shelter, language);
@@ -42,6 +48,9 @@ export const StaffShelterCard = memo(function StaffShelterCard({
         time: formatTimestamp(shelter.statusUpdatedAt),
       }),
   ];
+  const editLabel = t('staffShelters.list.edit', { name: name.text });
+  const openEditor = () =>
+    navigation.navigate('StaffShelterEditor', { shelterId: shelter.id });
 
   return (
     <Card isPadded={false}>
@@ -51,18 +60,14 @@ export const StaffShelterCard = memo(function StaffShelterCard({
             isTitleStrong
             title={name.text}
             titleLanguage={name.language}
-            subtitle={facts.filter(Boolean).join(' · ')}
+            subtitle={facts.filter(Boolean).join(isLargeText ? '\n' : ' · ')}
             isChecked={isSelected}
             onChange={isChecked => onSelectionChange(shelter.id, isChecked)}
           />
         </View>
-        <IconButton
-          icon="edit"
-          label={t('staffShelters.list.edit', { name: name.text })}
-          onPress={() =>
-            navigation.navigate('StaffShelterEditor', { shelterId: shelter.id })
-          }
-        />
+        {!isLargeText && (
+          <IconButton icon="edit" label={editLabel} onPress={openEditor} />
+        )}
       </View>
       <View style={styles.status}>
         <StatusControl
@@ -71,6 +76,14 @@ export const StaffShelterCard = memo(function StaffShelterCard({
           value={getShelterStatus(shelter)}
           isConfirmed={isStatusConfirmed}
         />
+        {isLargeText && (
+          <Button
+            variant="text"
+            label={t('common.edit')}
+            aria-label={editLabel}
+            onPress={openEditor}
+          />
+        )}
       </View>
     </Card>
   );

@@ -60,20 +60,14 @@ export function StatusControl({
   const [lastChoice, setLastChoice] = useState<StatusChoice>();
   const hasValue = value !== undefined;
 
-  function describeFailure(error: unknown): string {
-    return t('staffShelters.status.failed', {
-      reason: getWriteErrorMessage(toApiError(error)) ?? '',
-    });
-  }
-
   async function saveChoice(choice: StatusChoice) {
     setLastChoice(choice);
     try {
       await setStatus.mutateAsync(buildStatusInput(shelters, choice));
       onSaved?.();
-    } catch (error) {
+    } catch {
       // A request takes seconds to fail, by when this control may be out of view.
-      showToast(`${label}\n${describeFailure(error)}`, 'error');
+      showToast(`${label}\n${t('staffShelters.status.failed')}`, 'error');
     }
   }
 
@@ -101,7 +95,7 @@ export function StatusControl({
               onPress={() => void saveChoice(choice)}
               style={({ pressed }) => [
                 styles.choice,
-                isLargeText && styles.halfWidth,
+                isLargeText && (hasValue ? styles.fullWidth : styles.halfWidth),
                 { borderColor: isSelected ? colors[tone] : colors.border },
                 isSelected && styles.selected,
                 isTinted && { backgroundColor: colors[`${tone}Tint`] },
@@ -132,7 +126,14 @@ export function StatusControl({
         })}
       </View>
       {setStatus.error && (
-        <FieldError message={describeFailure(setStatus.error)} />
+        <FieldError
+          message={[
+            t('staffShelters.status.failed'),
+            getWriteErrorMessage(toApiError(setStatus.error)),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        />
       )}
     </View>
   );
@@ -150,6 +151,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  fullWidth: { minWidth: '100%' },
   halfWidth: { minWidth: '48%' },
   selected: { borderWidth: 2, paddingHorizontal: spacing.xs },
   pressed: { opacity: 0.6 },
