@@ -31,6 +31,7 @@ export function StaffBroadcastScreen({ route }: ScreenProps<'StaffBroadcast'>) {
   return (
     <Screen
       title={t('broadcasts.detailTitle')}
+      asOf={query.dataUpdatedAt}
       onRefresh={query.refetch}
       footer={
         broadcast &&

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api/types';
 import {
@@ -8,11 +8,9 @@ import {
   ChipSelect,
   EmptyState,
   Screen,
-  SkeletonCards,
-  useRefreshControl,
   useScreenContentStyle,
 } from '../../../components/common';
-import { StaffQueryError } from '../../../components/staff/StaffQueryError';
+import { PagedList } from '../../../components/staff/PagedList';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useStaffBroadcasts } from '../../../queries/staffBroadcasts';
 import { spacing } from '../../../theme';
@@ -27,10 +25,13 @@ export function StaffBroadcastsScreen({
 }: ScreenProps<'StaffBroadcasts'>) {
   const { t } = useTranslation();
   const [status, setStatus] = useState<Status>();
+  const query = useStaffBroadcasts(status);
+  const contentStyle = useScreenContentStyle({ hasFooter: true });
 
   return (
     <Screen
       title={t('broadcasts.listTitle')}
+      asOf={query.dataUpdatedAt}
       isScrollable={false}
       footer={
         <Button
@@ -55,55 +56,9 @@ export function StaffBroadcastsScreen({
           onChange={setStatus}
         />
       </View>
-      <RecordList key={status} status={status} />
+      <PagedList key={status} query={query} contentStyle={contentStyle} renderItem={({ item }) => <StaffBroadcastCard broadcast={item} />}
+emptyState={<EmptyState icon="campaign" title={t(status ? 'staff.broadcasts.noMatch' : 'broadcasts.empty')} />} />
     </Screen>
-  );
-}
-
-function RecordList({ status }: { status: Status | undefined }) {
-  const { t } = useTranslation();
-  const query = useStaffBroadcasts(status);
-  const refreshControl = useRefreshControl(query.refetch);
-  const contentStyle = useScreenContentStyle({ hasFooter: true });
-
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  };
-
-  return (
-    <FlatList
-      tabIndex={0}
-      data={query.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <StaffBroadcastCard broadcast={item} />}
-      contentContainerStyle={contentStyle}
-      refreshControl={refreshControl}
-      onEndReached={loadNextPage}
-      ListHeaderComponent={
-        query.isError && !query.isFetchNextPageError ? (
-          <StaffQueryError query={query} />
-        ) : null
-      }
-      ListEmptyComponent={
-        query.isSuccess ? (
-          <EmptyState
-            icon="campaign"
-            title={t(status ? 'staff.broadcasts.noMatch' : 'broadcasts.empty')}
-          />
-        ) : null
-      }
-      ListFooterComponent={
-        <>
-          {query.isPending && <SkeletonCards count={4} />}
-          {query.isFetchingNextPage && <SkeletonCards count={1} />}
-          {query.isFetchNextPageError && (
-            <StaffQueryError query={{ ...query, refetch: loadNextPage }} />
-          )}
-        </>
-      }
-    />
   );
 }
 
