@@ -9,6 +9,7 @@ import {
   type StaffApi,
   type TestServer,
 } from '../support';
+import { getButton } from './locators';
 
 /** Drives the account screens in the device's language. */
 export class StaffAccountsPage {
@@ -20,12 +21,8 @@ export class StaffAccountsPage {
       .filter({ visible: true });
   }
 
-  /** Clicks the last match, which is the dialog's when one is open. */
   async clickButton(key: ParseKeys): Promise<void> {
-    await this.device.page
-      .getByRole('button', { name: this.device.t(key), exact: true })
-      .last()
-      .click();
+    await getButton(this.device, this.device.t(key)).click();
   }
 
   async signIn(email: string, password: string): Promise<void> {

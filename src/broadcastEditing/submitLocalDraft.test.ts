@@ -1,11 +1,8 @@
 import { HttpResponse } from 'msw';
 
 import { bootstrapApp } from '../../test/bootstrapApp';
-import {
-  buildProblemResponse,
-  buildStaffBroadcast,
-  mockWrites,
-} from '../../test/factories/staffBroadcasts';
+import { buildStaffBroadcast } from '../../test/factories/staffBroadcasts';
+import { buildProblemResponse, mockWrites } from '../../test/mockWrites';
 import { mockGetResponse } from '../../test/mockServer';
 import { toFormValues } from './formValues';
 import {

@@ -1,8 +1,8 @@
 import { http, HttpResponse } from 'msw';
 
 import { bootstrapApp } from '../../test/bootstrapApp';
-import { buildProblemResponse } from '../../test/factories/staffBroadcasts';
 import { getApiUrl, mockServer } from '../../test/mockServer';
+import { buildProblemResponse } from '../../test/mockWrites';
 import { signInAsStaff, TEST_STAFF_TOKEN } from '../../test/staffSession';
 import { apiClient } from '../api/client';
 import {

@@ -12,6 +12,7 @@ import {
   showToast,
 } from '../../../components/common';
 import { PasswordField } from '../../../components/staff/PasswordField';
+import { SubmitFooter } from '../../../components/staff/SubmitFooter';
 import { getAccountErrorMessage } from '../../../i18n/accountErrorMessage';
 import {
   useConfirmPasswordReset,
@@ -19,7 +20,6 @@ import {
 } from '../../../queries/staffAccounts';
 import { setSubmitError } from './formErrors';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from './newPasswordSchema';
-import { SubmitFooter } from './SubmitFooter';
 
 const CODE_DIGIT_COUNT = 12;
 
@@ -52,13 +52,13 @@ export function EnterCodeStep({
     defaultValues: { code: '', newPassword: '' },
   });
 
-  const submit = () =>
+  const submitForm = () =>
     void handleSubmit(values =>
       confirmReset.mutate(
         { email, ...values },
         {
           onSuccess: () => {
-            showToast(t('staffAccounts.reset.done'), 'success');
+            showToast(t('staffAccounts.reset.done'));
             onDone();
           },
           onError: error =>
@@ -78,7 +78,7 @@ export function EnterCodeStep({
           label={t('staffAccounts.reset.submit')}
           error={formState.errors.root?.message}
           isBusy={confirmReset.isPending}
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       }
     >
@@ -110,7 +110,7 @@ export function EnterCodeStep({
         hint={t('staffAccounts.password.hint', { limit: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ResendCodeButton email={email} />
     </Screen>
@@ -128,8 +128,7 @@ function ResendCodeButton({ email }: { email: string }) {
       isBusy={requestReset.isPending}
       onPress={() =>
         requestReset.mutate(email, {
-          onSuccess: () =>
-            showToast(t('staffAccounts.reset.resent'), 'success'),
+          onSuccess: () => showToast(t('staffAccounts.reset.resent')),
           onError: error => showToast(getAccountErrorMessage(error), 'error'),
         })
       }

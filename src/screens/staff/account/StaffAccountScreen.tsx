@@ -26,7 +26,7 @@ export function StaffAccountScreen({
     // The token is erased even when the request fails.
     await signOut.mutateAsync().catch(() => null);
     navigation.popToTop();
-    showToast(t('staffAccounts.account.signedOut'), 'success');
+    showToast(t('staffAccounts.account.signedOut'));
   }
 
   return (

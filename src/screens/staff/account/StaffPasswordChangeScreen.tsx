@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { Screen, showToast, Text } from '../../../components/common';
 import { PasswordField } from '../../../components/staff/PasswordField';
+import { SubmitFooter } from '../../../components/staff/SubmitFooter';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useChangePassword } from '../../../queries/staffAccounts';
 import { setSubmitError } from './formErrors';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from './newPasswordSchema';
-import { SubmitFooter } from './SubmitFooter';
 
 const changeSchema = z.object({
   currentPassword: z.string().min(1, 'required'),
@@ -26,11 +26,11 @@ export function StaffPasswordChangeScreen({
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 
-  const submit = () =>
+  const submitForm = () =>
     void handleSubmit(values =>
       changePassword.mutate(values, {
         onSuccess: () => {
-          showToast(t('staffAccounts.password.changed'), 'success');
+          showToast(t('staffAccounts.password.changed'));
           navigation.goBack();
         },
         onError: error =>
@@ -49,7 +49,7 @@ export function StaffPasswordChangeScreen({
           label={t('common.save')}
           error={formState.errors.root?.message}
           isBusy={changePassword.isPending}
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       }
     >
@@ -72,7 +72,7 @@ export function StaffPasswordChangeScreen({
         hint={t('staffAccounts.password.hint', { limit: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Screen>
   );

@@ -4,18 +4,16 @@ import {
   userEvent,
   within,
 } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
-import { mockWriteResponse } from '../../../../test/mockWrite';
+import { mockWrites } from '../../../../test/mockWrites';
+import { pressButton } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import { useStaffSessionStore } from '../../../stores/staffSessionStore';
 
 const EMAIL = 'sato@example.com';
 const NEW_PASSWORD = 'another-password-0002';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitPasswordChange(newPassword: string) {
   signInAsStaff();
@@ -62,10 +60,17 @@ describe('StaffPasswordChangeScreen', () => {
   });
 
   it("shows the server's length limit", async () => {
-    mockWriteResponse('put', '/staff/password', 422, {
-      code: 'validation_failed',
-      errors: [{ field: 'newPassword', code: 'too_long', parameter: '72' }],
-    });
+    mockWrites(
+      'put',
+      '/staff/password',
+      HttpResponse.json(
+        {
+          code: 'validation_failed',
+          errors: [{ field: 'newPassword', code: 'too_long', parameter: '72' }],
+        },
+        { status: 422 },
+      ),
+    );
 
     await submitPasswordChange('あ'.repeat(25));
 
@@ -73,9 +78,16 @@ describe('StaffPasswordChangeScreen', () => {
   });
 
   it('reports an incorrect current password', async () => {
-    mockWriteResponse('put', '/staff/password', 422, {
-      code: 'incorrect_password',
-    });
+    mockWrites(
+      'put',
+      '/staff/password',
+      HttpResponse.json(
+        {
+          code: 'incorrect_password',
+        },
+        { status: 422 },
+      ),
+    );
 
     await submitPasswordChange(NEW_PASSWORD);
 
@@ -87,7 +99,11 @@ describe('StaffPasswordChangeScreen', () => {
   it('succeeds on a retry after a network failure', async () => {
     await submitPasswordChange(NEW_PASSWORD);
     await screen.findByText("Can't reach the town's server");
-    mockWriteResponse('put', '/staff/password', 204);
+    mockWrites(
+      'put',
+      '/staff/password',
+      new HttpResponse(null, { status: 204 }),
+    );
 
     await pressButton('Save');
 
@@ -97,7 +113,11 @@ describe('StaffPasswordChangeScreen', () => {
 
 describe('StaffPasswordResetScreen', () => {
   it('does not claim that the address has an account', async () => {
-    mockWriteResponse('post', '/staff/password-resets', 202);
+    mockWrites(
+      'post',
+      '/staff/password-resets',
+      new HttpResponse(null, { status: 202 }),
+    );
 
     await submitResetEmail('Email me a code');
 
@@ -107,9 +127,16 @@ describe('StaffPasswordResetScreen', () => {
   });
 
   it('names the alternative when the server has no mailer', async () => {
-    mockWriteResponse('post', '/staff/password-resets', 501, {
-      code: 'mail_unavailable',
-    });
+    mockWrites(
+      'post',
+      '/staff/password-resets',
+      HttpResponse.json(
+        {
+          code: 'mail_unavailable',
+        },
+        { status: 501 },
+      ),
+    );
 
     await submitResetEmail('Email me a code');
 
@@ -120,25 +147,25 @@ describe('StaffPasswordResetScreen', () => {
 
   it('sends a full-width code with the address of the first step', async () => {
     const code = '１２３４ ５６７８ ９０１２';
-    const requestBodies = mockWriteResponse(
+    const writes = mockWrites(
       'post',
       '/staff/password-resets/confirm',
-      204,
+      new HttpResponse(null, { status: 204 }),
     );
 
     await submitCode(code);
 
     await screen.findByText('Password set. You can sign in now.');
-    expect(requestBodies).toEqual([
+    expect(writes.map(({ body }) => body)).toEqual([
       { email: EMAIL, code, newPassword: NEW_PASSWORD },
     ]);
   });
 
   it('spends no attempt on an incomplete code', async () => {
-    const requestBodies = mockWriteResponse(
+    const writes = mockWrites(
       'post',
       '/staff/password-resets/confirm',
-      204,
+      new HttpResponse(null, { status: 204 }),
     );
 
     await submitCode('1234 5678 901');
@@ -146,6 +173,6 @@ describe('StaffPasswordResetScreen', () => {
     expect(
       await screen.findByRole('alert', { name: /12 digits/ }),
     ).toBeOnTheScreen();
-    expect(requestBodies).toEqual([]);
+    expect(writes.map(({ body }) => body)).toEqual([]);
   });
 });

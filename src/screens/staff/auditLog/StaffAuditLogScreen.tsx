@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../../api/types';
 import {
   EmptyState,
   Screen,
   Section,
-  SkeletonCards,
-  useRefreshControl,
   useScreenContentStyle,
 } from '../../../components/common';
-import { StaffQueryError } from '../../../components/staff/StaffQueryError';
+import { PagedList } from '../../../components/staff/PagedList';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAuditLog } from '../../../queries/auditLog';
 import { spacing } from '../../../theme';
@@ -21,14 +19,7 @@ export function StaffAuditLogScreen() {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const query = useAuditLog();
-  const refreshControl = useRefreshControl(query.refetch);
   const contentStyle = useScreenContentStyle();
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
 
   function renderEntry(entry: Schemas['AuditEntry'], index: number) {
     const previous = query.data?.[index - 1];
@@ -44,33 +35,17 @@ export function StaffAuditLogScreen() {
   }
 
   return (
-    <Screen title={t('staff.console.auditLog')} isScrollable={false}>
-      <FlatList
-        tabIndex={0}
-        data={query.data}
-        keyExtractor={({ id }) => id}
+    <Screen
+      title={t('staff.console.auditLog')}
+      asOf={query.dataUpdatedAt}
+      isScrollable={false}
+    >
+      <PagedList
+        query={query}
+        contentStyle={[contentStyle, styles.content]}
         renderItem={({ item, index }) => renderEntry(item, index)}
-        contentContainerStyle={[contentStyle, styles.content]}
-        refreshControl={refreshControl}
-        onEndReached={loadNextPage}
-        ListHeaderComponent={
-          query.isError && !query.isFetchNextPageError ? (
-            <StaffQueryError query={query} />
-          ) : null
-        }
-        ListEmptyComponent={
-          query.isSuccess ? (
-            <EmptyState icon="history" title={t('staffAccounts.log.empty')} />
-          ) : null
-        }
-        ListFooterComponent={
-          <>
-            {query.isPending && <SkeletonCards count={5} />}
-            {query.isFetchingNextPage && <SkeletonCards count={1} />}
-            {query.isFetchNextPageError && (
-              <StaffQueryError query={{ ...query, refetch: loadNextPage }} />
-            )}
-          </>
+        emptyState={
+          <EmptyState icon="history" title={t('staffAccounts.log.empty')} />
         }
       />
     </Screen>

@@ -2,12 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { bootstrapApp } from '../../../../test/bootstrapApp';
-import {
-  buildStaffBroadcast,
-  mockWrites,
-} from '../../../../test/factories/staffBroadcasts';
+import { buildStaffBroadcast } from '../../../../test/factories/staffBroadcasts';
 import { buildPickedDocument } from '../../../../test/fakes';
 import { mockGetResponse } from '../../../../test/mockServer';
+import { mockWrites } from '../../../../test/mockWrites';
 import { pressButton } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';

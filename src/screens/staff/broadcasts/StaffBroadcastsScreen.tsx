@@ -56,8 +56,18 @@ export function StaffBroadcastsScreen({
           onChange={setStatus}
         />
       </View>
-      <PagedList key={status} query={query} contentStyle={contentStyle} renderItem={({ item }) => <StaffBroadcastCard broadcast={item} />}
-emptyState={<EmptyState icon="campaign" title={t(status ? 'staff.broadcasts.noMatch' : 'broadcasts.empty')} />} />
+      <PagedList
+        key={status}
+        query={query}
+        contentStyle={contentStyle}
+        renderItem={({ item }) => <StaffBroadcastCard broadcast={item} />}
+        emptyState={
+          <EmptyState
+            icon="campaign"
+            title={t(status ? 'staff.broadcasts.noMatch' : 'broadcasts.empty')}
+          />
+        }
+      />
     </Screen>
   );
 }

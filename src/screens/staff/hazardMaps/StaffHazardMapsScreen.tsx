@@ -12,7 +12,11 @@ export function StaffHazardMapsScreen() {
   const versions = query.data;
 
   return (
-    <Screen title={t('home.tiles.hazardMaps')} asOf={query.dataUpdatedAt} onRefresh={query.refetch}>
+    <Screen
+      title={t('home.tiles.hazardMaps')}
+      asOf={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+    >
       <StaffQueryError query={query} />
       {query.isPending && <SkeletonCards />}
       {versions && (

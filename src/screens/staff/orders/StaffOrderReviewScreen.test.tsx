@@ -2,14 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import {
-  buildProblemResponse,
-  mockWrites,
-} from '../../../../test/factories/staffBroadcasts';
-import {
   mockActiveOrders,
   mockPreviews,
   ORDERS_PATH,
 } from '../../../../test/mockOrders';
+import { buildProblemResponse, mockWrites } from '../../../../test/mockWrites';
 import { pressButton, pressControl } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';

@@ -8,14 +8,9 @@ import type { ScrollView } from 'react-native';
 import { toApiError } from '../../../api/errors';
 import type { Shelter } from '../../../api/shelters';
 import type { Schemas } from '../../../api/types';
-import {
-  Button,
-  FieldError,
-  Notice,
-  Screen,
-  showToast,
-} from '../../../components/common';
+import { Notice, Screen, showToast } from '../../../components/common';
 import { DiscardChangesGuard } from '../../../components/staff/DiscardChangesGuard';
+import { SubmitFooter } from '../../../components/staff/SubmitFooter';
 import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
 import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import {
@@ -107,16 +102,16 @@ export function ShelterEditor({ shelter, onReload }: ShelterEditorProps) {
       }
       scrollViewRef={scrollViewRef}
       footer={
-        <>
-          {Object.keys(errors).length > 0 && (
-            <FieldError message={t('common.errors.invalid')} />
-          )}
-          <Button
-            label={t('common.save')}
-            isBusy={isSubmitting}
-            onPress={() => void form.handleSubmit(saveInput)()}
-          />
-        </>
+        <SubmitFooter
+          label={t('common.save')}
+          error={
+            Object.keys(errors).length > 0
+              ? t('common.errors.invalid')
+              : undefined
+          }
+          isBusy={isSubmitting}
+          onSubmit={() => void form.handleSubmit(saveInput)()}
+        />
       }
     >
       {errorMessage && (

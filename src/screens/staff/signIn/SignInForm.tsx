@@ -40,23 +40,24 @@ export function SignInForm() {
       password: '',
     },
   });
-  const submit = () => void handleSubmit(values => signIn.mutate(values))();
+  const submitForm = () => void handleSubmit(values => signIn.mutate(values))();
 
   return (
     <Screen title={t('staff.signIn.title')}>
-      <View style={styles.introduction}>
-        <AppMark size={56} />
-        <Text color="textSecondary" align="center">
-          {t('staff.signIn.introduction')}
-        </Text>
-      </View>
-      {isExpired && (
+      {isExpired ? (
         <Notice
           isAlert
           icon="lock-clock"
           title={t('common.errors.signedOut')}
           message={t('staff.signIn.inputKept')}
         />
+      ) : (
+        <View style={styles.introduction}>
+          <AppMark size={56} />
+          <Text color="textSecondary" align="center">
+            {t('staff.signIn.introduction')}
+          </Text>
+        </View>
       )}
       <EmailField
         control={control}
@@ -72,13 +73,13 @@ export function SignInForm() {
         label={t('staff.signIn.password')}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {signIn.error && <SignInError error={signIn.error} />}
       <Button
         label={t('staff.signIn.submit')}
         isBusy={signIn.isPending}
-        onPress={submit}
+        onPress={submitForm}
         style={styles.submit}
       />
       <Button

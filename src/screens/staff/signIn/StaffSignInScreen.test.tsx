@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import {
-  buildProblemResponse,
-  mockWrites,
-} from '../../../../test/factories/staffBroadcasts';
 import { createFakeServices } from '../../../../test/fakes';
+import { buildProblemResponse, mockWrites } from '../../../../test/mockWrites';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 

@@ -1,8 +1,8 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import { mockWrites } from '../../../../test/factories/staffBroadcasts';
 import { mockGetResponse } from '../../../../test/mockServer';
+import { mockWrites } from '../../../../test/mockWrites';
 import { pressButton, pressControl } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';

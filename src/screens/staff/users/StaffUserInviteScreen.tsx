@@ -7,11 +7,11 @@ import { Button, Screen } from '../../../components/common';
 import { AccountCard } from '../../../components/staff/AccountCard';
 import { DiscardChangesGuard } from '../../../components/staff/DiscardChangesGuard';
 import { EmailField } from '../../../components/staff/EmailField';
+import { SubmitFooter } from '../../../components/staff/SubmitFooter';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useInviteStaffUser } from '../../../queries/staffAccounts';
 import { emailSchema } from '../../../utils/emailSchema';
 import { setSubmitError } from '../account/formErrors';
-import { SubmitFooter } from '../account/SubmitFooter';
 import { InvitationResult } from './InvitationResult';
 import { RolePicker } from './RolePicker';
 
@@ -35,7 +35,7 @@ export function StaffUserInviteScreen({
     defaultValues: { email: '', role: 'editor' },
   });
 
-  const submit = () =>
+  const submitForm = () =>
     void handleSubmit(values =>
       invite.mutate(values, {
         onError: error =>
@@ -68,7 +68,7 @@ export function StaffUserInviteScreen({
           label={t('staffAccounts.invite.submit')}
           error={errors.root?.message}
           isBusy={invite.isPending}
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       }
     >

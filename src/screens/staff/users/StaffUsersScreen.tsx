@@ -32,6 +32,7 @@ export function StaffUsersScreen({ navigation }: ScreenProps<'StaffUsers'>) {
   return (
     <Screen
       title={t('staff.console.staffAccounts')}
+      asOf={query.dataUpdatedAt}
       onRefresh={query.refetch}
       footer={
         <Button

@@ -36,7 +36,7 @@ export function UserChangeDialog({
   const updateUser = useUpdateStaffUser();
 
   function handleSaved() {
-    showToast(t('staffAccounts.user.saved'), 'success');
+    showToast(t('staffAccounts.user.saved'));
     onSaved();
   }
 

@@ -1,8 +1,10 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { buildStaffUser } from '../../../../test/factories/staffAccounts';
 import { mockGetResponse } from '../../../../test/mockServer';
-import { mockWriteResponse } from '../../../../test/mockWrite';
+import { mockWrites } from '../../../../test/mockWrites';
+import { pressButton } from '../../../../test/pressControl';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import type { StaffUser } from '../../../api/staffAccounts';
@@ -13,10 +15,6 @@ const currentUser = buildStaffUser({
 });
 
 beforeEach(() => signInAsStaff('admin'));
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderUser(user: StaffUser) {
   mockGetResponse('/staff/users', { items: [user] });
@@ -54,11 +52,10 @@ describe('StaffUsersScreen', () => {
 describe('StaffUserScreen', () => {
   it('saves a role with the version that it read, after confirmation', async () => {
     const user = buildStaffUser({ version: 4 });
-    const requestBodies = mockWriteResponse(
+    const writes = mockWrites(
       'put',
       `/staff/users/${user.uid}`,
-      200,
-      user,
+      HttpResponse.json(user, { status: 200 }),
     );
     await renderUser(user);
 
@@ -66,15 +63,22 @@ describe('StaffUserScreen', () => {
     await pressButton('Make admin');
 
     await screen.findByText('Account updated');
-    expect(requestBodies).toEqual([
+    expect(writes.map(({ body }) => body)).toEqual([
       { role: 'admin', isActive: true, version: 4 },
     ]);
   });
 
   it('explains why the last admin cannot step down', async () => {
-    mockWriteResponse('put', `/staff/users/${currentUser.uid}`, 409, {
-      code: 'last_admin',
-    });
+    mockWrites(
+      'put',
+      `/staff/users/${currentUser.uid}`,
+      HttpResponse.json(
+        {
+          code: 'last_admin',
+        },
+        { status: 409 },
+      ),
+    );
     await renderUser(currentUser);
 
     await userEvent.press(screen.getByRole('radio', { checked: false }));
@@ -93,22 +97,35 @@ describe('StaffUserScreen', () => {
 
   it('sends a pending invitation again with the same role', async () => {
     const user = buildStaffUser({ hasPassword: false, role: 'admin' });
-    const requestBodies = mockWriteResponse('post', '/staff/users', 201, {
-      user,
-      isMailConfigured: true,
-    });
+    const writes = mockWrites(
+      'post',
+      '/staff/users',
+      HttpResponse.json(
+        {
+          user,
+          isMailConfigured: true,
+        },
+        { status: 201 },
+      ),
+    );
     await renderUser(user);
 
     await pressButton('Send the invitation again');
 
     await screen.findByText('Invitation on its way');
-    expect(requestBodies).toEqual([{ email: user.email, role: 'admin' }]);
+    expect(writes.map(({ body }) => body)).toEqual([
+      { email: user.email, role: 'admin' },
+    ]);
   });
 });
 
 describe('StaffUserInviteScreen', () => {
   it('keeps the address when it is taken', async () => {
-    mockWriteResponse('post', '/staff/users', 409, { code: 'email_taken' });
+    mockWrites(
+      'post',
+      '/staff/users',
+      HttpResponse.json({ code: 'email_taken' }, { status: 409 }),
+    );
 
     await submitInvitation('sato@example.com');
 
@@ -120,10 +137,17 @@ describe('StaffUserInviteScreen', () => {
 
   it('shows a shell-quoted command when the server has no mailer', async () => {
     const user = buildStaffUser({ email: "o'neil@example.com" });
-    mockWriteResponse('post', '/staff/users', 201, {
-      user,
-      isMailConfigured: false,
-    });
+    mockWrites(
+      'post',
+      '/staff/users',
+      HttpResponse.json(
+        {
+          user,
+          isMailConfigured: false,
+        },
+        { status: 201 },
+      ),
+    );
 
     await submitInvitation(user.email);
 

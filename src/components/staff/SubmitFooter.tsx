@@ -1,4 +1,4 @@
-import { Button, FieldError } from '../../../components/common';
+import { Button, FieldError } from '../common';
 
 interface SubmitFooterProps {
   label: string;
