@@ -118,36 +118,6 @@ test.describe('orders', () => {
     await expect(getText(device, 'Order lifted')).toBeVisible();
     expect(await listRecords(staffApi)).toHaveLength(2);
   });
-
-  test('a retraction repeated after a lost response does not reach the restored order', async ({
-    device,
-    staffApi,
-  }) => {
-    await issueOrder(staffApi, { level: 3 });
-    await issueOrder(staffApi, { level: 5 });
-    const staffConsole = await openConsole(device);
-    await staffConsole.reviewLift({ reason: 'issuedInError' });
-    const sendButton = staffConsole.getSendButton('issuedInError');
-    await expect(sendButton).toBeVisible();
-    const restoreOrderList = await device.stubResponse(
-      '/staff/evacuation-orders',
-      'unreachable',
-    );
-    await loseNextResponse(device, '**/lift');
-    await sendButton.click();
-    await expect(getText(device, UNCONFIRMED)).toBeVisible();
-    await getButton(device, 'Back').click();
-    await expect(
-      getText(device, "Can't reach the town's server"),
-    ).toBeVisible();
-    await restoreOrderList();
-
-    await staffConsole.openReview();
-
-    await expect(
-      getText(device, 'This order is no longer in force'),
-    ).toBeVisible();
-  });
 });
 
 test.describe('broadcasts', () => {

@@ -46,3 +46,17 @@ it('says when the order has ended in the meantime', async () => {
     await screen.findByText('This order is no longer in force'),
   ).toBeVisible();
 });
+
+it('does not retract the order that an unconfirmed retraction restored', async () => {
+  mockActiveOrders(order, otherOrder);
+  await renderRoute({ name: 'StaffOrderLift', params: { order } });
+  await screen.findByText('Narato · level 3');
+  await pressControl('radio', /Issued in error/);
+  mockActiveOrders({ ...order, level: 3, broadcastId: 'restored' });
+
+  await pressButton('Review');
+
+  expect(
+    await screen.findByText('This order is no longer in force'),
+  ).toBeVisible();
+});
