@@ -25,6 +25,10 @@ const TYPE_OPTIONS = [null, 'shelter', 'base'] as const;
 export function ShelterFilterBar({ filters, onChange }: ShelterFilterBarProps) {
   const { t } = useTranslation();
   const [isChoosingType, setIsChoosingType] = useState(false);
+  // A hazard that the route preselected comes first, so that its chip is on the screen.
+  const [orderedHazards] = useState(() => [
+    ...new Set([...filters.hazards, ...shelterHazards]),
+  ]);
 
   const getTypeLabel = (type: ShelterFilters['type']) =>
     type ? t(`shelters.type.${type}`) : t('shelters.filter.allTypes');
@@ -52,7 +56,7 @@ export function ShelterFilterBar({ filters, onChange }: ShelterFilterBarProps) {
             onChange({ ...filters, isOpenOnly: !filters.isOpenOnly })
           }
         />
-        {shelterHazards.map(hazard => (
+        {orderedHazards.map(hazard => (
           <Chip
             key={hazard}
             icon={hazard}
