@@ -2,6 +2,7 @@ import type { FrameLocator, Locator } from '@playwright/test';
 
 import type { Schemas } from '../../src/api/types';
 import { bundledShelters } from '../../src/town/bundledShelters';
+import { getStoredText } from '../broadcastSteps';
 import { type Device, expect, type StaffApi } from '../support';
 
 /** Returns the sample town's shelter with the Japanese name `nameJa`. */
@@ -68,9 +69,7 @@ export async function waitForStoredText(
   device: Device,
   text: string,
 ): Promise<void> {
-  await expect
-    .poll(async () => Object.values(await device.getStoredItems()).join(''))
-    .toContain(text);
+  await expect.poll(() => getStoredText(device)).toContain(text);
 }
 
 /** Advances the device's clock by a minute, after which a launch refetches its lists. */

@@ -29,6 +29,14 @@ it('does not show the empty state when the list never loaded', async () => {
   expect(screen.queryByText('No broadcasts yet.')).toBeNull();
 });
 
+it('points to the loudspeakers when the list never loaded', async () => {
+  await renderRoute(route);
+
+  expect(
+    await screen.findByText(/^Listen to the loudspeakers/),
+  ).toBeOnTheScreen();
+});
+
 it('starts a new heading at midnight in Tokyo', async () => {
   mockBroadcasts([
     buildBroadcast({ id: 'a', airedAt: '2020-10-09T15:00:00Z' }),

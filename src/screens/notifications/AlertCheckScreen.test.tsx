@@ -21,7 +21,7 @@ describe('AlertCheckScreen', () => {
     expect(await screen.findByText(READY)).toBeVisible();
   });
 
-  it('does not say so while it is still connecting', async () => {
+  it('does not say that the device is ready while it is still connecting', async () => {
     useConnectionStore.setState({ status: 'connecting' });
 
     await renderWithProviders(<AlertCheckScreen />);
@@ -41,14 +41,22 @@ describe('AlertCheckScreen', () => {
     expect(await screen.findByText(NOT_READY)).toBeVisible();
   });
 
-  it('blames the server, not the device, and offers to reconnect', async () => {
+  it('names the server, not the device, when disconnected while online', async () => {
+    useConnectionStore.setState({ status: 'disconnected' });
+
+    await renderWithProviders(<AlertCheckScreen />);
+
+    await screen.findByText('Notifications are allowed');
+    expect(screen.getByText("Can't reach the town's server")).toBeVisible();
+  });
+
+  it('reconnects on Retry', async () => {
     const reconnect = jest.fn();
     useConnectionStore.setState({ status: 'disconnected', reconnect });
     await renderWithProviders(<AlertCheckScreen />);
 
     await pressButton('Retry');
 
-    expect(screen.getByText("Can't reach the town's server")).toBeVisible();
     expect(reconnect).toHaveBeenCalled();
   });
 

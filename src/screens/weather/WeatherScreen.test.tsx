@@ -13,7 +13,7 @@ import { weatherQuery } from '../../queries/weather';
 
 const ALL_CLEAR = 'No warnings in effect.';
 const RAIN_WARNING = 'Level 3 Warning (Heavy Rain)';
-const warningReport = () =>
+const buildWarningReport = () =>
   buildWeatherReport({ items: [buildWeatherNotice()] });
 
 async function renderWithCachedReport(report = buildWeatherReport()) {
@@ -31,7 +31,7 @@ it('says that no warnings are in effect for a current empty report', async () =>
 });
 
 it("shows a notice's name, issue time, expiry and action", async () => {
-  mockGetResponse('/weather', warningReport());
+  mockGetResponse('/weather', buildWarningReport());
 
   await renderRoute({ name: 'Weather' });
 
@@ -73,7 +73,7 @@ it('names the agency when the server has nothing from it', async () => {
 });
 
 it('refreshes a fresh report when the screen opens', async () => {
-  mockGetResponse('/weather', warningReport());
+  mockGetResponse('/weather', buildWarningReport());
 
   await renderWithCachedReport();
 
@@ -81,7 +81,7 @@ it('refreshes a fresh report when the screen opens', async () => {
 });
 
 it('keeps the cached notices when the server is unreachable', async () => {
-  await renderWithCachedReport(warningReport());
+  await renderWithCachedReport(buildWarningReport());
 
   expect(
     await screen.findByText("Can't reach the town's server"),
