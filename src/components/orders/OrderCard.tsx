@@ -86,7 +86,7 @@ export function OrderCard({ order, isCompact, children }: OrderCardProps) {
           </Text>
         </View>
       </View>
-      <View style={styles.body}>
+      <View style={[styles.body, isLargeText && styles.compactBody]}>
         <Text variant={isCompact || isLargeText ? 'bodyStrong' : 'heading'}>
           {action}
         </Text>
@@ -115,4 +115,5 @@ const styles = StyleSheet.create({
   compactBand: { gap: spacing.md, paddingVertical: spacing.md },
   bandTexts: { flex: 1 },
   body: { gap: spacing.md, padding: spacing.lg },
+  compactBody: { paddingTop: spacing.sm },
 });
