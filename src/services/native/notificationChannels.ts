@@ -19,12 +19,8 @@ export const ALARM_SOUND = { android: 'alarm', ios: 'alarm.wav' };
 
 /** Android fixes these when it first creates a channel: changing one needs a new id. */
 const channelSettings: Record<ChannelId, Partial<AndroidChannel>> = {
-  emergency: {
-    importance: AndroidImportance.HIGH,
-    sound: ALARM_SOUND.android,
-    vibrationPattern: [100, 900, 300, 900, 300, 900],
-    bypassDnd: true,
-  },
+  // EmergencyChannel.kt has already created it, on the alarm stream.
+  emergency: { importance: AndroidImportance.HIGH, sound: ALARM_SOUND.android },
   emergencyUpdate: { importance: AndroidImportance.DEFAULT },
   evacuation: { importance: AndroidImportance.HIGH },
   general: { importance: AndroidImportance.DEFAULT },
