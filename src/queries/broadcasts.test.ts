@@ -65,6 +65,32 @@ describe('useRecentBroadcasts', () => {
     );
   });
 
+  it('requests no later page while the revision is unchanged', async () => {
+    const result = await renderLoadedBroadcasts(50);
+    const createResponse = jest.fn(() => HttpResponse.error());
+    mockLaterPages(createResponse);
+
+    await act(result.current.refresh);
+
+    expect(createResponse).not.toHaveBeenCalled();
+  });
+
+  it('loads a correction on a later page', async () => {
+    const result = await renderLoadedBroadcasts(50);
+    const expectedBroadcasts = buildBroadcasts(50).map(broadcast =>
+      broadcast.id === 'broadcast-45'
+        ? { ...broadcast, titleJa: '訂正' }
+        : broadcast,
+    );
+    mockBroadcasts(expectedBroadcasts);
+
+    await act(result.current.refresh);
+
+    await waitFor(() =>
+      expect(result.current.data).toEqual(expectedBroadcasts),
+    );
+  });
+
   it('marks the cached broadcasts as stale when the first page fails', async () => {
     const result = await renderLoadedBroadcasts(3);
     mockGetResponse('/broadcasts', {}, { status: 503 });

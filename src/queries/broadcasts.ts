@@ -70,13 +70,29 @@ async function fetchRecentPages(
   queryClient.setQueryData<Snapshot<PageSnapshot[]>>(queryKey, cached =>
     cached === previous ? createResult([firstPage]) : cached,
   );
-  const pages = await fetchFollowingPages(firstPage, cachedPages);
+  const pages = areCachedPagesCurrent(firstPage, cachedPages)
+    ? [firstPage, ...cachedPages.slice(1)]
+    : await fetchFollowingPages(firstPage, cachedPages);
   await withdrawalRefresh;
   queryClient.removeQueries({
     queryKey: onDemandBroadcastsKey,
     type: 'inactive',
   });
   return createResult(pages);
+}
+
+/** A page without an ETag is a remainder from before the cached revision. */
+function areCachedPagesCurrent(
+  firstPage: PageSnapshot,
+  cachedPages: PageSnapshot[],
+): boolean {
+  const { recentRevision } = firstPage.data;
+  return (
+    recentRevision !== undefined &&
+    recentRevision === cachedPages[0]?.data.recentRevision &&
+    isComplete(cachedPages) &&
+    cachedPages.every(page => page.etag !== null && !page.isServerStale)
+  );
 }
 
 /** Returns `firstPage` and the pages after it, up to the first failed request. */

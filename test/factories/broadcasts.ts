@@ -6,6 +6,8 @@ import { getApiUrl, mockServer } from '../mockServer';
 const PAGE_SIZE = 20;
 const NEWEST_AIRED_AT = Date.parse('2026-10-10T03:00:00Z');
 
+let revisionCount = 0;
+
 export function buildBroadcast(overrides: Partial<Broadcast> = {}): Broadcast {
   return {
     id: 'broadcast-1',
@@ -41,6 +43,8 @@ export function mockBroadcasts(
   withdrawnIds: string[] = [],
 ): void {
   const published = broadcasts.filter(({ id }) => !withdrawnIds.includes(id));
+  revisionCount += 1;
+  const recentRevision = String(revisionCount);
 
   mockServer.use(
     http.get(getApiUrl('/broadcasts'), ({ request }) => {
@@ -52,10 +56,15 @@ export function mockBroadcasts(
         .slice(startIndex)
         .filter(broadcast => !category || broadcast.category === category);
       const items = remaining.slice(0, PAGE_SIZE);
-      return HttpResponse.json({
+      const page = {
         items,
         nextCursor: remaining.length > PAGE_SIZE ? items.at(-1)?.id : null,
-      });
+      };
+      const isFirstPage = startIndex === 0 && !category;
+      return HttpResponse.json(
+        isFirstPage ? { ...page, recentRevision } : page,
+        { headers: { ETag: `"${recentRevision}"` } },
+      );
     }),
     http.get(getApiUrl('/broadcasts/withdrawn'), () =>
       HttpResponse.json({ items: withdrawnIds }),
