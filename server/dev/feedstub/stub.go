@@ -83,7 +83,7 @@ func (s *Stub) SetOutages(areas ...outage.Area) {
 	s.outages = areas
 }
 
-// Freeze makes JMA's feeds keep answering 200 with updatedAt as their last update.
+// Freeze makes the feeds keep answering 200 with updatedAt as their last update.
 func (s *Stub) Freeze(updatedAt time.Time) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()

@@ -13,17 +13,11 @@ import (
 // refreshGracePeriod is how long a summary is still served while it is being replaced.
 const refreshGracePeriod = time.Minute
 
-// Provider reads one electricity company's feed for one municipality.
-type Provider interface {
-	// FetchReport returns no areas only when the company's document lists none.
-	FetchReport(ctx context.Context) (Report, error)
-}
-
 // Service caches the provider's report for the town's refresh interval.
 type Service struct {
 	config town.OutageConfig
 	// poller is nil for a town without a provider.
-	poller *feed.Poller[Report]
+	poller *feed.Poller[storedReport]
 }
 
 // NewService returns a Service, which the caller must Close. provider is nil
@@ -33,19 +27,13 @@ func NewService(dependencies feed.Dependencies, config town.OutageConfig, provid
 		return &Service{config: config}
 	}
 	interval := time.Duration(config.RefreshIntervalMinutes) * time.Minute
-	return &Service{config: config, poller: feed.NewPoller(dependencies, feed.Definition[Report]{
-		Name:     "outages:" + config.Provider + ":" + config.MunicipalityCode,
-		Resource: change.Outages,
-		Interval: interval,
-		MaxAge:   interval + refreshGracePeriod,
-		Fetch: func(ctx context.Context, previous Report) (Report, error) {
-			report, err := provider.FetchReport(ctx)
-			if err != nil {
-				return previous, err
-			}
-			return report, nil
-		},
-		GetContent: func(report Report) any { return report },
+	return &Service{config: config, poller: feed.NewPoller(dependencies, feed.Definition[storedReport]{
+		Name:       "outages:" + config.Provider + ":" + config.MunicipalityCode,
+		Resource:   change.Outages,
+		Interval:   interval,
+		MaxAge:     interval + refreshGracePeriod,
+		Fetch:      reportReader{provider: provider, now: dependencies.Now}.fetch,
+		GetContent: func(stored storedReport) any { return stored.Report },
 	})}
 }
 
@@ -69,7 +57,7 @@ func (s *Service) GetSummary(ctx context.Context) (Summary, error) {
 	if state.Health != feed.HealthCurrent {
 		return Summary{}, feed.NewUnavailableError("the electricity company")
 	}
-	return Summary{Report: state.Data, FetchedAt: *state.FetchedAt, SourceURL: s.config.SourceURL}, nil
+	return Summary{Report: state.Data.Report, FetchedAt: *state.FetchedAt, SourceURL: s.config.SourceURL}, nil
 }
 
 // GetStatus describes the stored data without contacting the company.

@@ -93,6 +93,36 @@ func TestGetSummary_FailsWhenOverdueRefreshDoesNotFinish(t *testing.T) {
 	assert.Equal(t, "upstream_unavailable", apperror.GetCode(err))
 }
 
+func TestGetSummary_FailsOnceTheDocumentHasNotChangedForSixHours(t *testing.T) {
+	for _, providerName := range providerNames {
+		for elapsedTime, expectedCode := range map[time.Duration]string{6 * time.Hour: "", 6*time.Hour + time.Minute: "upstream_unavailable"} {
+			t.Run(providerName+"/"+elapsedTime.String(), func(t *testing.T) {
+				environment := setUp(t, providerName)
+				service := newService(t, environment, "")
+				environment.Stub.Freeze(environment.Now())
+				require.NoError(t, service.Refresh(t.Context()))
+				environment.AdvanceClock(elapsedTime)
+
+				_, err := refreshSummary(t, service)
+
+				assert.Equal(t, expectedCode, apperror.GetCode(err))
+			})
+		}
+	}
+}
+
+func TestRefresh_AnnouncesNothingWhenOnlyTheTimestampAdvances(t *testing.T) {
+	environment := setUp(t, "tepco")
+	service := newService(t, environment, "")
+	require.NoError(t, service.Refresh(t.Context()))
+	initialCount := environment.CountAnnouncements()
+	environment.AdvanceClock(5 * time.Minute)
+
+	require.NoError(t, service.Refresh(t.Context()))
+
+	assert.Equal(t, initialCount, environment.CountAnnouncements())
+}
+
 func TestGetSummary_IsCachedForConfiguredInterval(t *testing.T) {
 	environment := setUp(t, "tepco")
 	environment.Town.Outage.RefreshIntervalMinutes = 10

@@ -38,17 +38,19 @@ type Provider struct {
 	Cookie string
 }
 
-// FetchReport downloads and parses the municipality's file.
-func (p Provider) FetchReport(ctx context.Context) (outage.Report, error) {
+// FetchDocument downloads the municipality's file.
+func (p Provider) FetchDocument(ctx context.Context) ([]byte, error) {
 	request := upstream.Request{Path: "/flash/xml/" + p.Municipality.Code + "000000.xml", MaxBytes: maxBodyBytes}
 	if p.Cookie != "" {
 		request.Cookie = cookieName + "=" + strings.TrimPrefix(p.Cookie, cookieName+"=")
 	}
 	document, err := p.Client.Get(ctx, request)
-	if err != nil {
-		return outage.Report{}, err
-	}
-	return Parse(document.Body, p.Municipality)
+	return document.Body, err
+}
+
+// ParseDocument is Parse for the provider's municipality.
+func (p Provider) ParseDocument(document []byte) (outage.Report, error) {
+	return Parse(document, p.Municipality)
 }
 
 type wireDocument struct {

@@ -95,12 +95,12 @@ func TestParse_PreservesEveryArea(t *testing.T) {
 	})
 }
 
-func TestFetchReport_FailsWithoutCookie(t *testing.T) {
+func TestFetchDocument_FailsWithoutCookie(t *testing.T) {
 	server := httptest.NewServer(feedstub.New(towntest.Load(t), time.Now))
 	defer server.Close()
 	provider := tepco.Provider{Client: upstream.NewClient(server.URL, time.Minute), Municipality: wakaba}
 
-	_, err := provider.FetchReport(t.Context())
+	_, err := provider.FetchDocument(t.Context())
 
 	assert.ErrorContains(t, err, "unexpected status 302")
 }

@@ -24,17 +24,19 @@ type Provider struct {
 	MunicipalityCode string
 }
 
-// FetchReport downloads and parses the municipality's file. A 404 is an error:
+// FetchDocument downloads the municipality's file. A 404 is an error:
 // it is unverified how the company represents a municipality without outages.
-func (p Provider) FetchReport(ctx context.Context) (outage.Report, error) {
+func (p Provider) FetchDocument(ctx context.Context) ([]byte, error) {
 	document, err := p.Client.Get(ctx, upstream.Request{
 		Path:     "/teideninfo/blackout/" + p.MunicipalityCode + ".json",
 		MaxBytes: maxBodyBytes,
 	})
-	if err != nil {
-		return outage.Report{}, err
-	}
-	return Parse(document.Body, p.MunicipalityCode)
+	return document.Body, err
+}
+
+// ParseDocument is Parse for the provider's municipality.
+func (p Provider) ParseDocument(document []byte) (outage.Report, error) {
+	return Parse(document, p.MunicipalityCode)
 }
 
 type wireDocument struct {
