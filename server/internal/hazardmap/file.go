@@ -38,15 +38,20 @@ const (
 type fileFormat struct {
 	fileType  FileType
 	extension string
-	// endMarker is missing from a truncated file. JPEG has none here, because cameras append
-	// megabytes of other data after theirs.
-	endMarker string
+	// isComplete is false for a truncated file.
+	isComplete func(content []byte) bool
 }
 
 var formatsByMediaType = map[string]fileFormat{
-	"application/pdf": {PDF, ".pdf", "%%EOF"},
-	"image/png":       {Image, ".png", "IEND"},
-	"image/jpeg":      {Image, ".jpg", ""},
+	"application/pdf": {PDF, ".pdf", requireEndMarker("%%EOF")},
+	"image/png":       {Image, ".png", requireEndMarker("IEND")},
+	"image/jpeg":      {Image, ".jpg", isCompleteJPEG},
+}
+
+func requireEndMarker(marker string) func([]byte) bool {
+	return func(content []byte) bool {
+		return bytes.Contains(content[max(0, len(content)-trailerSearchBytes):], []byte(marker))
+	}
 }
 
 // IsFileName reports whether name belongs to a hazard map and not to another stored file. It
@@ -57,24 +62,19 @@ func IsFileName(name string) bool {
 
 // inspectFile identifies the format by content and refuses a file that is visibly incomplete.
 func inspectFile(file *io.SectionReader) (fileFormat, error) {
-	mediaType, err := mimetype.DetectReader(io.NewSectionReader(file, 0, file.Size()))
-	if err != nil {
-		return fileFormat{}, fmt.Errorf("detect media type: %w", err)
+	content := make([]byte, file.Size())
+	if _, err := io.ReadFull(file, content); err != nil {
+		return fileFormat{}, fmt.Errorf("read staged upload: %w", err)
 	}
-	format, isSupported := formatsByMediaType[mediaType.String()]
+	format, isSupported := formatsByMediaType[mimetype.Detect(content).String()]
 	if !isSupported {
 		return fileFormat{}, apperror.InvalidField("file", FieldUnsupportedFormat)
 	}
-
-	trailer, err := io.ReadAll(io.NewSectionReader(file, max(0, file.Size()-trailerSearchBytes), trailerSearchBytes))
-	if err != nil {
-		return fileFormat{}, fmt.Errorf("read end of file: %w", err)
-	}
-	if !bytes.Contains(trailer, []byte(format.endMarker)) {
+	if !format.isComplete(content) {
 		return fileFormat{}, apperror.InvalidField("file", FieldDamagedFile)
 	}
 	if format.fileType == Image {
-		if _, _, err := image.DecodeConfig(file); err != nil {
+		if _, _, err := image.DecodeConfig(bytes.NewReader(content)); err != nil {
 			return fileFormat{}, apperror.InvalidField("file", FieldDamagedFile)
 		}
 	}

@@ -6,6 +6,7 @@ import (
 	"image/jpeg"
 	"image/png"
 	"path"
+	"slices"
 	"sync"
 	"testing"
 	"time"
@@ -94,6 +95,14 @@ func TestPublish_TakesTheFormatFromTheContent(t *testing.T) {
 	}
 }
 
+func TestPublish_AcceptsAJPEGWithAppendedData(t *testing.T) {
+	_, jpegContent := encodeImages(t)
+
+	_, err := newFixture(t).publish(hazardmap.Landslide, append(jpegContent, make([]byte, 1<<20)...))
+
+	assert.NoError(t, err)
+}
+
 func TestPublish_RefusesOtherAndDamagedFiles(t *testing.T) {
 	f := newFixture(t)
 	pngContent, jpegContent := encodeImages(t)
@@ -106,6 +115,11 @@ func TestPublish_RefusesOtherAndDamagedFiles(t *testing.T) {
 		"SVG":            {[]byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), hazardmap.FieldUnsupportedFormat},
 		"truncated PDF":  {pdfContent[:20], hazardmap.FieldDamagedFile},
 		"truncated PNG":  {pngContent[:len(pngContent)-12], hazardmap.FieldDamagedFile},
+		"truncated JPEG": {jpegContent[:len(jpegContent)-4], hazardmap.FieldDamagedFile},
+		"truncated JPEG with a thumbnail": {
+			slices.Concat(jpegContent[:2], []byte("\xff\xe1\x00\x06\xff\xd8\xff\xd9"), jpegContent[2:len(jpegContent)-4]),
+			hazardmap.FieldDamagedFile,
+		},
 		"JPEG signature": {jpegContent[:10], hazardmap.FieldDamagedFile},
 	} {
 		t.Run(name, func(t *testing.T) {
