@@ -2,7 +2,6 @@ package shelterimport
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 
@@ -33,9 +32,18 @@ const (
 	fieldResidentialList
 	// fieldAdmission names the people whom a welfare shelter admits.
 	fieldAdmission
+	// fieldWelfare is a flag, and fieldCategory a text, by which a town marks its welfare shelters.
+	fieldWelfare
+	fieldCategory
 )
 
-const hazardPrefix = `(?:災害種別|開設される災害の種類|対象とする異常な現象の種類)?`
+func (f field) isHazard() bool {
+	_, isHazard := hazardsByField[f]
+	return isHazard
+}
+
+// hazardPrefix matches the headings under which a mark means that a shelter suits the hazard.
+const hazardPrefix = `(?:(?:対応|対象|適応|適用|開設)?(?:する|とする|となる|される)?(?:災害|異常な現象)(?:の?(?:種別|種類|区分))?|(?:指定)?緊急避難場所)?`
 
 // headerPatterns match a whole header after normalizeHeader.
 var headerPatterns = map[field]*regexp.Regexp{
@@ -53,6 +61,8 @@ var headerPatterns = map[field]*regexp.Regexp{
 	fieldEmergencySiteList: compileHeader(`指定避難所との住所同一`),
 	fieldResidentialList:   compileHeader(`指定緊急避難場所との(?:住所同一|重複)`),
 	fieldAdmission:         compileHeader(`受入れ?対象者`),
+	fieldWelfare:           compileHeader(`(?:指定)?福祉避難所`),
+	fieldCategory:          compileHeader(`(?:避難場?所|施設)?の?(?:種別|種類|区分)`),
 }
 
 // requiredColumns lists the columns without which a file is refused, by their national names.
@@ -62,7 +72,7 @@ var requiredColumns = []struct {
 }{{fieldName, "名称"}, {fieldLat, "緯度"}, {fieldLon, "経度"}}
 
 func compileHeader(pattern string) *regexp.Regexp {
-	return regexp.MustCompile(`^(?:` + pattern + `)$`)
+	return regexp.MustCompile(`^(?:` + pattern + `)(?:必須|任意)?$`)
 }
 
 type column struct {
@@ -81,9 +91,8 @@ func parseLayout(header spreadsheet.Row) layout {
 	for index := range header.UsedWidth() {
 		text := cleanText(header.Cell(index))
 		field, isKnown := findField(text)
-		_, isHazard := hazardsByField[field]
 		switch {
-		case isKnown && (isHazard || !result.hasField(field)):
+		case isKnown && (field.isHazard() || !result.hasField(field)):
 			result.columns[field] = append(result.columns[field], column{index: index, header: text})
 		case text != "":
 			result.ignoredColumns = append(result.ignoredColumns, abbreviateText(text))
@@ -108,29 +117,6 @@ func (l layout) listMissingColumns() []string {
 
 func isHeader(row spreadsheet.Row) bool {
 	return len(parseLayout(row).listMissingColumns()) == 0
-}
-
-// mergeSubheader handles a header of two rows, in which a merged cell such as 災害種別 spans
-// the names of the hazards below it.
-func mergeSubheader(table spreadsheet.Table) spreadsheet.Table {
-	if len(table.Rows) == 0 {
-		return table
-	}
-	subheader := table.Rows[0]
-	nameColumn := parseLayout(table.Header).columns[fieldName][0]
-	if subheader.Cell(nameColumn.index) != "" || len(parseLayout(subheader).columns) == 0 {
-		return table
-	}
-
-	cells := make([]string, max(len(table.Header.Cells), len(subheader.Cells)))
-	copy(cells, table.Header.Cells)
-	for index := range cells {
-		if _, isKnown := findField(cells[index]); !isKnown && subheader.Cell(index) != "" {
-			cells[index] = subheader.Cell(index)
-		}
-	}
-	table.Header.Cells, table.Rows = cells, slices.Delete(table.Rows, 0, 1)
-	return table
 }
 
 func findField(header string) (field, bool) {

@@ -1,9 +1,7 @@
 package shelterimport
 
 import (
-	"errors"
-	"strconv"
-	"strings"
+	"slices"
 
 	"machikoe/server/internal/apperror"
 	"machikoe/server/internal/spreadsheet"
@@ -34,7 +32,9 @@ func Parse(content []byte, box town.BoundingBox) (File, error) {
 	if err != nil {
 		return File{}, convertReadError(err)
 	}
-	table = mergeSubheader(table)
+	if len(table.Rows) > 0 && isSubheader(table.Header, table.Rows[0]) {
+		table.Header, table.Rows = mergeSubheader(table.Header, table.Rows[0]), table.Rows[1:]
+	}
 	if len(table.Rows) == 0 {
 		return File{}, convertReadError(spreadsheet.ErrEmpty)
 	}
@@ -42,18 +42,56 @@ func Parse(content []byte, box town.BoundingBox) (File, error) {
 		return File{}, convertReadError(spreadsheet.ErrTooManyRows)
 	}
 
-	layout := parseLayout(table.Header)
-	file := File{ignoredColumns: layout.ignoredColumns, ignoredSheets: table.IgnoredSheets}
-	cellCount := getExpectedCellCount(table)
-	for _, row := range table.Rows {
-		record := parseRecord(layout, row, box)
-		// After an unquoted comma, as in 2,054, every cell is read as the next column.
-		if table.IsDelimited && (len(row.Cells) > cellCount || row.UsedWidth() > len(table.Header.Cells)) {
-			record.isSkipped, record.problems = true, []Problem{{Code: ProblemExtraCells}}
-		}
-		file.records = append(file.records, record)
+	file := File{ignoredSheets: table.IgnoredSheets}
+	for _, section := range splitSections(table) {
+		file.addSection(section, box)
 	}
 	return file, nil
+}
+
+// splitSections starts a new table at each further header, whose columns may be in another order.
+func splitSections(table spreadsheet.Table) []spreadsheet.Table {
+	sections := []spreadsheet.Table{{Header: table.Header, IsDelimited: table.IsDelimited}}
+	latIndex := parseLayout(table.Header).columns[fieldLat][0].index
+	for _, row := range table.Rows {
+		// Checking the latitude first spares the data rows the much slower isHeader.
+		if _, isData := parseCoordinate(row.Cell(latIndex)); !isData && isHeader(row) {
+			sections = append(sections, spreadsheet.Table{Header: row, IsDelimited: table.IsDelimited})
+			latIndex = parseLayout(row).columns[fieldLat][0].index
+			continue
+		}
+		section := &sections[len(sections)-1]
+		section.Rows = append(section.Rows, row)
+	}
+	sections[len(sections)-1].LacksFinalLineBreak = table.LacksFinalLineBreak
+	return slices.DeleteFunc(sections, func(section spreadsheet.Table) bool { return len(section.Rows) == 0 })
+}
+
+func (f *File) addSection(table spreadsheet.Table, box town.BoundingBox) {
+	layout := parseLayout(table.Header)
+	for _, header := range layout.ignoredColumns {
+		f.ignoredColumns = setMembership(f.ignoredColumns, header, true)
+	}
+	cellCount := getExpectedCellCount(table)
+	for index, row := range table.Rows {
+		record := parseRecord(layout, row, box)
+		switch {
+		// After an unquoted comma, as in 2,054, every cell is read as the next column.
+		case table.IsDelimited && (len(row.Cells) > cellCount || row.UsedWidth() > len(table.Header.Cells)):
+			record.isSkipped, record.problems = true, []Problem{{Code: ProblemExtraCells}}
+		case index == len(table.Rows)-1 && isLastRowCutOff(table):
+			firstAbsentColumn := abbreviateText(cleanText(table.Header.Cell(len(row.Cells))))
+			record.isSkipped, record.problems = true, []Problem{{Code: ProblemMissingValue, Column: firstAbsentColumn}}
+		}
+		f.records = append(f.records, record)
+	}
+}
+
+// isLastRowCutOff recognises an interrupted download, whose last cell may hold half a coordinate:
+// the file ends without a line break, in the only one of several rows that is too short.
+func isLastRowCutOff(table spreadsheet.Table) bool {
+	firstShortIndex := slices.IndexFunc(table.Rows, func(row spreadsheet.Row) bool { return len(row.Cells) < table.Header.UsedWidth() })
+	return table.LacksFinalLineBreak && firstShortIndex > 0 && firstShortIndex == len(table.Rows)-1
 }
 
 // getExpectedCellCount returns the width of the header, plus any trailing delimiters that every row has.
@@ -63,41 +101,4 @@ func getExpectedCellCount(table spreadsheet.Table) int {
 		minCellCount = min(minCellCount, len(row.Cells))
 	}
 	return max(len(table.Header.Cells), minCellCount)
-}
-
-func convertReadError(err error) error {
-	code, parameter := "unsupported_format", ""
-	if headerErr, ok := errors.AsType[*spreadsheet.HeaderNotFoundError](err); ok {
-		code, parameter = "missing_columns", strings.Join(findFewestMissingColumns(headerErr.Candidates), ", ")
-	}
-	if quoteErr, ok := errors.AsType[*spreadsheet.QuoteError](err); ok {
-		code, parameter = "invalid_quote", strconv.Itoa(quoteErr.RowNumber)
-	}
-	switch {
-	case errors.Is(err, spreadsheet.ErrEmpty):
-		code = "no_rows"
-	case errors.Is(err, spreadsheet.ErrUnsupportedEncoding):
-		code = "unsupported_encoding"
-	case errors.Is(err, spreadsheet.ErrExpandedTooLarge):
-		code = "expanded_too_large"
-	case errors.Is(err, spreadsheet.ErrTooManyColumns):
-		code, parameter = "too_many_columns", strconv.Itoa(spreadsheet.MaxColumnCount)
-	case errors.Is(err, spreadsheet.ErrTooManyRows):
-		code, parameter = "too_many_rows", strconv.Itoa(MaxRowCount)
-	}
-
-	invalid := apperror.Invalid(apperror.FieldError{Field: "file", Code: code, Parameter: parameter})
-	invalid.Message += ": " + err.Error()
-	return invalid
-}
-
-// findFewestMissingColumns returns what the row that is closest to a header lacks.
-func findFewestMissingColumns(candidates []spreadsheet.Row) []string {
-	fewest := layout{}.listMissingColumns()
-	for _, row := range candidates {
-		if missing := parseLayout(row).listMissingColumns(); len(missing) < len(fewest) {
-			fewest = missing
-		}
-	}
-	return fewest
 }

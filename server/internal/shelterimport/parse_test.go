@@ -99,7 +99,7 @@ func TestParse_ReadsPlainNoWithoutAProblem(t *testing.T) {
 }
 
 func TestParse_NeverReadsADoubtfulFlagAsSuitable(t *testing.T) {
-	for _, value := range []string{"△", "○※", "(○)", "2", "2階以上", "1?"} {
+	for _, value := range []string{"△", "○※", "(○)", "2", "2階以上", "1?", "あり", "有"} {
 		row := planCell(t, "洪水", value)
 
 		assert.Empty(t, row.Details.Hazards, value)
@@ -115,7 +115,7 @@ func TestParse_RequiresYesInEveryColumnOfAHazard(t *testing.T) {
 }
 
 func TestParse_ReadsCapacity(t *testing.T) {
-	for value, expected := range map[string]int{"0": 0, "480": 480, "480.0": 480, "１，２００名": 1200, "約300 人": 300, "1 200": 1200, "10,000人": 10000} {
+	for value, expected := range map[string]int{"0": 0, "480": 480, "480.0": 480, "300.00000000000006": 300, "１，２００名": 1200, "約300 人": 300, "1 200": 1200, "10,000人": 10000} {
 		assert.Equal(t, &expected, planCell(t, "収容人数（人）", value).Details.Capacity, value)
 	}
 }
@@ -169,6 +169,31 @@ func TestParse_AcceptsATrailingCommaOnEveryRow(t *testing.T) {
 	report := planImport(t, "名称,緯度,経度\n若葉小学校,36.05,138.82,\n楢戸公園,36.06,138.83,\n")
 
 	assert.Equal(t, 2, report.CountRows(shelterimport.ActionAdd))
+}
+
+func TestParse_SkipsTheLastRowOfATruncatedFile(t *testing.T) {
+	report := planImport(t, "名称,緯度,経度,備考\n若葉小学校,36.05,138.82,\n楢戸公園,36.06,138.8")
+
+	assert.Equal(t, shelterimport.ActionSkip, report.Rows[1].Action)
+	assert.Equal(t, []shelterimport.Problem{{Code: shelterimport.ProblemMissingValue, Column: "備考"}}, report.Rows[1].Problems)
+}
+
+func TestParse_AcceptsRowsWithoutTheirTrailingBlankCells(t *testing.T) {
+	report := planImport(t, "名称,緯度,経度,備考\n若葉小学校,36.05,138.82,体育館\n楢戸公園,36.06,138.83\n")
+
+	assert.Equal(t, 2, report.CountRows(shelterimport.ActionAdd))
+}
+
+func TestParse_MarksAWelfareShelter(t *testing.T) {
+	for header, value := range map[string]string{"受入対象者": "要配慮者", "福祉避難所": "○", "種別": "指定福祉避難所", "避難所区分": "福祉避難所"} {
+		assert.Equal(t, []shelter.Designation{shelter.WelfareShelter}, planCell(t, header, value).Details.Designations, header)
+	}
+}
+
+func TestParse_DoesNotMarkOtherSheltersAsWelfareShelters(t *testing.T) {
+	for header, value := range map[string]string{"受入対象者": "制限なし", "福祉避難所": "×", "種別": "福祉施設"} {
+		assert.Empty(t, planCell(t, header, value).Details.Designations, header)
+	}
 }
 
 func TestParse_ReadsAHeaderOfTwoRows(t *testing.T) {

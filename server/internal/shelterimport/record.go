@@ -2,6 +2,7 @@ package shelterimport
 
 import (
 	"slices"
+	"strings"
 	"unicode/utf8"
 
 	"machikoe/server/internal/shelter"
@@ -126,13 +127,16 @@ func (p *rowParser) parseDesignations() {
 		add(shelter.WelfareShelter)
 		p.addProblem(ProblemRestrictedAdmission, p.layout.columns[fieldAdmission][0])
 	}
+	if p.parseFlags(fieldWelfare) || strings.Contains(p.getText(fieldCategory), "福祉避難") {
+		add(shelter.WelfareShelter)
+	}
 }
 
 // parseFlags reports whether field has columns and every one of them says yes.
 func (p *rowParser) parseFlags(field field) bool {
 	var answers []bool
 	for _, column := range p.layout.columns[field] {
-		isYes, isReadable := parseFlag(cleanText(p.row.Cell(column.index)))
+		isYes, isReadable := parseFlag(field, cleanText(p.row.Cell(column.index)))
 		if !isReadable {
 			p.addProblem(ProblemDoubtfulFlag, column)
 		}

@@ -42,6 +42,10 @@ func Apply(ctx context.Context, tx *postgres.Tx, actor audit.Actor, shelters *sh
 		case ActionAdd:
 			entries = append(entries, shelter.Entry{ID: uuid.New(), Details: *row.Details})
 		case ActionUpdate:
+			// A district that has left town.json would fail validation, and with it the whole file.
+			if id := row.Details.DistrictID; id != nil && !shelters.Town.HasDistrict(*id) {
+				row.Details.DistrictID = nil
+			}
 			entries = append(entries, shelter.Entry{ID: row.ShelterID, Details: *row.Details})
 		}
 	}

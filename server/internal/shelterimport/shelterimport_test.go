@@ -85,6 +85,16 @@ func TestApply_KeepsStatusAndTranslations(t *testing.T) {
 	assert.Equal(t, stored.Names, updated.Names)
 }
 
+func TestApply_UpdatesAShelterOfARemovedDistrict(t *testing.T) {
+	f := newFixture(t)
+	sheltertest.Create(t, f.db, sheltertest.BuildDetails())
+	f.service.Town.Districts = f.service.Town.Districts[1:]
+
+	require.NoError(t, f.importFile(nationalList))
+
+	assert.Equal(t, new(2054), f.listShelters()[0].Capacity)
+}
+
 func TestApply_SavesNothingWhenOneWriteFails(t *testing.T) {
 	f := newFixture(t)
 	_, err := f.db.Exec(t.Context(), `ALTER TABLE shelters ADD CHECK (name_ja <> '楢戸公園')`)

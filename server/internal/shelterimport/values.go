@@ -1,6 +1,7 @@
 package shelterimport
 
 import (
+	"math"
 	"regexp"
 	"slices"
 	"strconv"
@@ -17,8 +18,10 @@ const maxReportedLength = 80
 
 // The spellings below are compared after foldText.
 var (
-	yesSpellings = []string{"1", "1.0", "○", "〇", "◯", "●", "◎", "✓", "✔", "true", "yes", "y", "可", "適", "有", "あり", "はい"}
-	noSpellings  = []string{"0", "0.0", "×", "✕", "✖", "x", "false", "no", "n", "不可", "不適", "否", "無", "なし", "いいえ"}
+	yesSpellings = []string{"1", "1.0", "○", "〇", "◯", "●", "◎", "✓", "✔", "true", "yes", "y", "可", "適", "はい"}
+	// presentSpellings are a yes too, except under a hazard, where they can mean that the risk exists.
+	presentSpellings = []string{"有", "あり"}
+	noSpellings      = []string{"0", "0.0", "×", "✕", "✖", "x", "false", "no", "n", "不可", "不適", "否", "無", "なし", "いいえ"}
 	// emptySpellings are what people type into a cell that has no value.
 	emptySpellings = []string{"", "-", "‐", "−", "–", "—", "―", "ー", "─"}
 	// unrestrictedSpellings are the values of 受入対象者 that admit everyone.
@@ -27,7 +30,7 @@ var (
 
 var (
 	coordinatePattern = regexp.MustCompile(`^(\+?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)[°度]?$`)
-	capacityPattern   = regexp.MustCompile(`^約? ?(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.00?)? ?[人名]?$`)
+	capacityPattern   = regexp.MustCompile(`^約? ?(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.00?|(\.\d{4,}))? ?[人名]?$`)
 )
 
 // cleanText puts text on one line and removes invisible characters.
@@ -63,9 +66,9 @@ func isEmptyValue(text string) bool {
 
 // parseFlag returns isYes only for a plain yes. Anything that is not a plain yes or no, such as
 // △ or "2階以上", is not readable.
-func parseFlag(text string) (isYes, isReadable bool) {
+func parseFlag(field field, text string) (isYes, isReadable bool) {
 	folded := foldText(text)
-	isYes = slices.Contains(yesSpellings, folded)
+	isYes = slices.Contains(yesSpellings, folded) || (!field.isHazard() && slices.Contains(presentSpellings, folded))
 	return isYes, isYes || slices.Contains(noSpellings, folded) || isEmptyValue(text)
 }
 
@@ -84,17 +87,18 @@ func parseCoordinate(text string) (degrees float64, isReadable bool) {
 }
 
 // parseCapacity reads a plain number of people such as "2,054人". It takes no number out of
-// prose, which may be an area or a count for one of several buildings.
+// prose, which may be an area or a count for one of several buildings. A long fraction is the
+// result of a formula, which a spreadsheet program displays rounded.
 func parseCapacity(text string) (*int, ProblemCode) {
 	match := capacityPattern.FindStringSubmatch(norm.NFKC.String(text))
 	if match == nil {
 		return nil, ProblemUnreadableCapacity
 	}
-	capacity, err := strconv.Atoi(strings.ReplaceAll(foldText(match[1]), ",", ""))
+	capacity, err := strconv.ParseFloat(strings.ReplaceAll(foldText(match[1]), ",", "")+match[2], 64)
 	if err != nil || capacity > shelter.MaxCapacity {
 		return nil, ProblemOversizedCapacity
 	}
-	return &capacity, ""
+	return new(int(math.Round(capacity))), ""
 }
 
 // convertToHiragana returns a reading in the script by which the app sorts names.

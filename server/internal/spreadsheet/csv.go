@@ -39,7 +39,7 @@ func readDelimited(content []byte, options Options) (Table, error) {
 	text = lineEndingReplacer.Replace(text)
 
 	table, _, err := findTable([]source{splitRows(text, ','), splitRows(text, '\t'), splitRows(text, ';')}, options)
-	table.IsDelimited = true
+	table.IsDelimited, table.LacksFinalLineBreak = true, !strings.HasSuffix(text, "\n")
 	return table, err
 }
 

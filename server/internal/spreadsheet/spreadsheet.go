@@ -78,6 +78,8 @@ type Table struct {
 	Rows   []Row
 	// IsDelimited is true for CSV, where an unquoted delimiter shifts the rest of its row.
 	IsDelimited bool
+	// LacksFinalLineBreak is true for a CSV file that may have been cut off in its last row.
+	LacksFinalLineBreak bool
 	// IgnoredSheets names the visible sheets of a workbook that were not read.
 	IgnoredSheets []string
 }

@@ -84,6 +84,12 @@ func (c Config) FindDistrict(id string) (District, bool) {
 	return District{}, false
 }
 
+// HasDistrict reports whether a district has the given id.
+func (c Config) HasDistrict(id string) bool {
+	_, exists := c.FindDistrict(id)
+	return exists
+}
+
 // Contains reports whether the point lies inside the box or on its edge.
 func (b BoundingBox) Contains(lat, lon float64) bool {
 	return b.South <= lat && lat <= b.North && b.West <= lon && lon <= b.East
