@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"fmt"
-	"os"
 	"slices"
 	"time"
 
@@ -109,12 +108,7 @@ func (sample sampleBroadcast) create(ctx context.Context, tx *postgres.Tx, servi
 }
 
 func attachRecording(ctx context.Context, tx *postgres.Tx, service *broadcast.Service, id uuid.UUID, fileName string) error {
-	file, err := os.Open(getSeedPath(fileName))
-	if err != nil {
-		return err
-	}
-	defer file.Close()
-	upload, err := service.Files.Stage(file, broadcast.MaxAudioBytes)
+	upload, err := stageSeedFile(service.Files, fileName, broadcast.MaxAudioBytes)
 	if err != nil {
 		return err
 	}

@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"os"
 	"path/filepath"
 
 	"machikoe/server/internal/audit"
@@ -33,12 +32,7 @@ func seedHazardMaps(ctx context.Context, tx *postgres.Tx, server *httpapi.Server
 }
 
 func seedHazardMap(ctx context.Context, tx *postgres.Tx, server *httpapi.Server, kind hazardmap.Kind, fileName string) error {
-	file, err := os.Open(getSeedPath(fileName))
-	if err != nil {
-		return err
-	}
-	defer file.Close()
-	upload, err := server.Files.Stage(file, hazardmap.MaxFileBytes)
+	upload, err := stageSeedFile(server.Files, fileName, hazardmap.MaxFileBytes)
 	if err != nil {
 		return err
 	}

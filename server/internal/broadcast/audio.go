@@ -3,7 +3,6 @@ package broadcast
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -73,18 +72,13 @@ func (s *Service) detachAudio(ctx context.Context, tx *postgres.Tx, id uuid.UUID
 	if broadcast.Status == StatusWithdrawn {
 		return Broadcast{}, newWithdrawnError(id)
 	}
-	s.removeFileAfterCommit(tx, broadcast.AudioFileName)
+	s.removeAudioFile(tx, broadcast)
 	broadcast.AudioFileName, broadcast.AudioDurationSec, broadcast.UpdatedAt = "", 0, s.Now()
 	return broadcast, nil
 }
 
-func (s *Service) removeFileAfterCommit(tx *postgres.Tx, fileName string) {
-	if fileName == "" {
-		return
+func (s *Service) removeAudioFile(tx *postgres.Tx, broadcast Broadcast) {
+	if broadcast.AudioFileName != "" {
+		s.Files.RemoveAfterCommit(tx, broadcast.AudioFileName)
 	}
-	tx.AfterCommit(func(context.Context) {
-		if err := s.Files.Remove(fileName); err != nil {
-			slog.Warn("cannot remove unused audio file", "error", err)
-		}
-	})
 }

@@ -8,6 +8,12 @@ import (
 	"machikoe/server/internal/validation"
 )
 
+// The limits in the validate tags of Text and Input, in code points.
+const (
+	MaxTitleLength = 80
+	MaxBodyLength  = 2000
+)
+
 // Text is a broadcast's wording in one language.
 type Text struct {
 	Title string `json:"title" validate:"required,text,max=80"`

@@ -99,7 +99,7 @@ func (s *Service) Delete(ctx context.Context, tx *postgres.Tx, actor audit.Actor
 	if _, err := tx.Exec(ctx, `DELETE FROM broadcasts WHERE id = $1`, id); err != nil {
 		return fmt.Errorf("delete broadcast %s: %w", id, err)
 	}
-	s.removeFileAfterCommit(tx, broadcast.AudioFileName)
+	s.removeAudioFile(tx, broadcast)
 	return recordAction(ctx, tx, actor, actionDelete, broadcast)
 }
 

@@ -79,7 +79,7 @@ func (s State) validateCommand(command Command, townConfig town.Config) error {
 	}
 	for _, districtID := range command.DistrictIDs {
 		// The order of a district that was removed from town.json can still be ended.
-		if _, ok := townConfig.FindDistrict(districtID); !ok && s.GetLevel(command.Hazard, districtID) == 0 {
+		if !townConfig.HasDistrict(districtID) && s.GetLevel(command.Hazard, districtID) == 0 {
 			return apperror.InvalidField("districtIds", apperror.FieldInvalid)
 		}
 	}

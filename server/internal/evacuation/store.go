@@ -11,12 +11,9 @@ import (
 
 // LoadState replays the stored log, which grows by a few rows per disaster.
 func LoadState(ctx context.Context, querier postgres.Querier) (State, error) {
-	rows, err := querier.Query(ctx, `
+	rows, _ := querier.Query(ctx, `
 		SELECT revision, kind, level, hazard, district_ids, broadcast_id, created_at
-		FROM evacuation_actions ORDER BY revision`)
-	if err != nil {
-		return State{}, fmt.Errorf("query evacuation actions: %w", err)
-	}
+		FROM evacuation_actions ORDER BY revision`) // CollectRows returns the error.
 	actions, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Action])
 	if err != nil {
 		return State{}, fmt.Errorf("read evacuation actions: %w", err)

@@ -4,14 +4,17 @@
 package filestore
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"io/fs"
+	"log/slog"
 	"os"
 	"path"
 	"time"
 
 	"machikoe/server/internal/apperror"
+	"machikoe/server/internal/postgres"
 )
 
 const (
@@ -54,12 +57,14 @@ func (s *Store) OpenFile(name string) (*os.File, error) {
 	return file, nil
 }
 
-// Remove deletes a committed file. A missing file is not an error.
-func (s *Store) Remove(name string) error {
-	if err := s.root.Remove(name); err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return fmt.Errorf("remove file %q: %w", name, err)
-	}
-	return nil
+// RemoveAfterCommit deletes a file once tx, which drops the reference to it, has committed. A
+// failure leaves only an unused file, so it is logged and does not fail the write.
+func (s *Store) RemoveAfterCommit(tx *postgres.Tx, name string) {
+	tx.AfterCommit(func(ctx context.Context) {
+		if err := s.remove(name); err != nil {
+			slog.WarnContext(ctx, "cannot remove an unused file", "error", err)
+		}
+	})
 }
 
 // DeleteAbandonedUploads removes the staged files that a killed process left.
@@ -71,10 +76,18 @@ func (s *Store) DeleteAbandonedUploads(now time.Time) error {
 	for _, entry := range entries {
 		// Info fails for an upload that was committed after the listing.
 		if info, err := entry.Info(); err == nil && now.Sub(info.ModTime()) > maxStagingAge {
-			if err := s.Remove(path.Join(stagingDirectory, entry.Name())); err != nil {
+			if err := s.remove(path.Join(stagingDirectory, entry.Name())); err != nil {
 				return err
 			}
 		}
+	}
+	return nil
+}
+
+// remove deletes a file. A missing file is not an error.
+func (s *Store) remove(name string) error {
+	if err := s.root.Remove(name); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("remove file %q: %w", name, err)
 	}
 	return nil
 }

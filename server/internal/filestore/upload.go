@@ -82,7 +82,7 @@ func (u *Upload) Commit(name string) error {
 
 // Close deletes the upload unless it was committed.
 func (u *Upload) Close() {
-	if err := errors.Join(u.file.Close(), u.store.Remove(u.stagingName)); err != nil {
+	if err := errors.Join(u.file.Close(), u.store.remove(u.stagingName)); err != nil {
 		slog.Warn("cannot clean up staged upload", "name", u.stagingName, "error", err)
 	}
 }

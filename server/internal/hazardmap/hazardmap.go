@@ -4,7 +4,6 @@ package hazardmap
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -108,15 +107,8 @@ func (s *Service) Delete(ctx context.Context, tx *postgres.Tx, actor audit.Actor
 	if len(deleted) == 0 {
 		return apperror.NotFound("hazard map %s does not exist", id)
 	}
-	if err := s.recordChange(ctx, tx, actor, actionDelete, deleted[0]); err != nil {
-		return err
-	}
-	tx.AfterCommit(func(ctx context.Context) {
-		if err := s.Files.Remove(deleted[0].FileName); err != nil {
-			slog.WarnContext(ctx, "cannot remove the file of a deleted hazard map", "error", err)
-		}
-	})
-	return nil
+	s.Files.RemoveAfterCommit(tx, deleted[0].FileName)
+	return s.recordChange(ctx, tx, actor, actionDelete, deleted[0])
 }
 
 func (s *Service) recordChange(ctx context.Context, tx *postgres.Tx, actor audit.Actor, action audit.Action, hazardMap HazardMap) error {
@@ -128,10 +120,7 @@ func (s *Service) recordChange(ctx context.Context, tx *postgres.Tx, actor audit
 }
 
 func queryHazardMaps(ctx context.Context, querier postgres.Querier, sql string, args ...any) ([]HazardMap, error) {
-	rows, err := querier.Query(ctx, sql, args...)
-	if err != nil {
-		return nil, fmt.Errorf("query hazard maps: %w", err)
-	}
+	rows, _ := querier.Query(ctx, sql, args...) // CollectRows returns the error.
 	hazardMaps, err := pgx.CollectRows(rows, pgx.RowToStructByPos[HazardMap])
 	if err != nil {
 		return nil, fmt.Errorf("read hazard maps: %w", err)

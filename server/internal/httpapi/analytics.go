@@ -16,9 +16,5 @@ func (s *Server) RecordAnalyticsEvents(w http.ResponseWriter, r *http.Request) {
 	events := mapSlice(body.Items, func(event api.AnalyticsEvent) analytics.Event {
 		return analytics.Event{DeviceID: event.DeviceID, Screen: event.Screen, Language: language.Code(event.Language)}
 	})
-	if err := s.Analytics.Record(r.Context(), analytics.Batch{Items: events}); err != nil {
-		writeError(w, r, err)
-		return
-	}
-	w.WriteHeader(http.StatusNoContent)
+	writeStatus(w, r, http.StatusNoContent, s.Analytics.Record(r.Context(), analytics.Batch{Items: events}))
 }

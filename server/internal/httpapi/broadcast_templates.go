@@ -17,10 +17,11 @@ func (s *Server) ListBroadcastTemplates(w http.ResponseWriter, _ *http.Request) 
 
 func (s *Server) RenderBroadcastTemplate(w http.ResponseWriter, r *http.Request, templateID string) {
 	var body api.TemplateArguments
-	if readJSON(w, r, &body) {
-		content, err := s.renderTemplate(r.Context(), templateID, body)
-		writeResult(w, r, content, err)
+	if !readJSON(w, r, &body) {
+		return
 	}
+	content, err := s.renderTemplate(r.Context(), templateID, body)
+	writeResult(w, r, content, err)
 }
 
 func (s *Server) renderTemplate(ctx context.Context, templateID string, input api.TemplateArguments) (api.BroadcastContent, error) {
@@ -55,12 +56,10 @@ func (s *Server) renderTemplate(ctx context.Context, templateID string, input ap
 }
 
 func (s *Server) toAPITemplate(template wording.Template) api.BroadcastTemplate {
-	names := api.LocalizedNameMap{}
-	for code, name := range s.Wording.GetTemplateNames(template) {
-		names[string(code)] = name
-	}
 	return api.BroadcastTemplate{
-		ID: template.ID, Category: api.BroadcastCategory(template.Category),
-		Names: names, Parameters: convertStrings[api.TemplateParameter](template.Parameters),
+		ID:         template.ID,
+		Category:   api.BroadcastCategory(template.Category),
+		Names:      convertNameKeys[string](s.Wording.GetTemplateNames(template)),
+		Parameters: convertStrings[api.TemplateParameter](template.Parameters),
 	}
 }

@@ -73,14 +73,6 @@ func toAPIBroadcast(b broadcast.Broadcast) api.Broadcast {
 	}
 }
 
-func toAPITexts(texts broadcast.Translations) api.LocalizedTextMap {
-	converted := api.LocalizedTextMap{}
-	for code, text := range texts {
-		converted[string(code)] = api.LocalizedText{Title: text.Title, Body: text.Body}
-	}
-	return converted
-}
-
 func toAudioURL(fileName string) *string {
 	if fileName == "" {
 		return nil

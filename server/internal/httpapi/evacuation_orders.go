@@ -55,23 +55,26 @@ func (s *Server) ListStaffEvacuationOrders(w http.ResponseWriter, r *http.Reques
 
 func (s *Server) IssueEvacuationOrder(w http.ResponseWriter, r *http.Request, _ api.IssueEvacuationOrderParams) {
 	var body api.OrderIssueInput
-	if readJSON(w, r, &body) {
-		s.serveOrderCommand(w, r, http.StatusCreated, toIssueCommand(body))
+	if !readJSON(w, r, &body) {
+		return
 	}
+	s.serveOrderCommand(w, r, http.StatusCreated, toIssueCommand(body))
 }
 
 func (s *Server) LowerEvacuationOrder(w http.ResponseWriter, r *http.Request, _ api.LowerEvacuationOrderParams) {
 	var body api.OrderLowerInput
-	if readJSON(w, r, &body) {
-		s.serveOrderCommand(w, r, http.StatusOK, toLowerCommand(body))
+	if !readJSON(w, r, &body) {
+		return
 	}
+	s.serveOrderCommand(w, r, http.StatusOK, toLowerCommand(body))
 }
 
 func (s *Server) LiftEvacuationOrder(w http.ResponseWriter, r *http.Request, _ api.LiftEvacuationOrderParams) {
 	var body api.OrderLiftInput
-	if readJSON(w, r, &body) {
-		s.serveOrderCommand(w, r, http.StatusOK, toLiftCommand(body))
+	if !readJSON(w, r, &body) {
+		return
 	}
+	s.serveOrderCommand(w, r, http.StatusOK, toLiftCommand(body))
 }
 
 func (s *Server) PreviewEvacuationOrder(w http.ResponseWriter, r *http.Request) {

@@ -113,11 +113,3 @@ func toAPIShelter(stored shelter.Shelter) api.Shelter {
 		Version:         stored.Version,
 	}
 }
-
-func convertNameKeys[To, From ~string](names map[From]string) map[To]string {
-	converted := make(map[To]string, len(names))
-	for code, name := range names {
-		converted[To(code)] = name
-	}
-	return converted
-}

@@ -134,8 +134,8 @@ func (s *Server) serveBroadcastWrite(
 }
 
 func loadStaffBroadcast(ctx context.Context, querier postgres.Querier, b broadcast.Broadcast) (api.StaffBroadcast, error) {
-	sentDeviceCounts, err := push.CountSentDevices(ctx, querier, []uuid.UUID{b.ID})
-	return toAPIStaffBroadcast(b, sentDeviceCounts), err
+	items, err := loadStaffBroadcasts(ctx, querier, []broadcast.Broadcast{b})
+	return items[0], err
 }
 
 func loadStaffBroadcasts(ctx context.Context, querier postgres.Querier, items []broadcast.Broadcast) ([]api.StaffBroadcast, error) {
@@ -166,18 +166,6 @@ func toAPIStaffBroadcast(b broadcast.Broadcast, sentDeviceCounts map[uuid.UUID]i
 	}
 	if sentDeviceCount, isSent := sentDeviceCounts[b.ID]; isSent {
 		converted.SentDeviceCount = &sentDeviceCount
-	}
-	return converted
-}
-
-// fromAPITexts returns nil for an absent property.
-func fromAPITexts(texts *api.LocalizedTextMap) broadcast.Translations {
-	if texts == nil {
-		return nil
-	}
-	converted := broadcast.Translations{}
-	for code, text := range *texts {
-		converted[language.Code(code)] = broadcast.Text{Title: text.Title, Body: text.Body}
 	}
 	return converted
 }

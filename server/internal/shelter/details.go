@@ -42,10 +42,8 @@ func checkDetails(details Details, townConfig town.Config) error {
 	if !box.Contains(box.South, details.Lon) {
 		fields = append(fields, apperror.FieldError{Field: "lon", Code: FieldOutsideTown})
 	}
-	if details.DistrictID != nil {
-		if _, exists := townConfig.FindDistrict(*details.DistrictID); !exists {
-			fields = append(fields, apperror.FieldError{Field: "districtId", Code: apperror.FieldInvalid})
-		}
+	if details.DistrictID != nil && !townConfig.HasDistrict(*details.DistrictID) {
+		fields = append(fields, apperror.FieldError{Field: "districtId", Code: apperror.FieldInvalid})
 	}
 	if len(fields) > 0 {
 		return apperror.Invalid(fields...)

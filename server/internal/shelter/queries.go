@@ -71,10 +71,7 @@ func LockForWrite(ctx context.Context, tx *postgres.Tx) error {
 }
 
 func queryShelters(ctx context.Context, querier postgres.Querier, sql string, args ...any) ([]Shelter, error) {
-	rows, err := querier.Query(ctx, sql, args...)
-	if err != nil {
-		return nil, fmt.Errorf("query shelters: %w", err)
-	}
+	rows, _ := querier.Query(ctx, sql, args...) // CollectRows returns the error.
 	shelters, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Shelter])
 	if err != nil {
 		return nil, fmt.Errorf("read shelters: %w", err)

@@ -45,3 +45,13 @@ func TestListByIDs_ReturnsRepeatedShelterOnce(t *testing.T) {
 	require.NoError(t, err)
 	assert.Len(t, shelters, 1)
 }
+
+func TestListByIDs_KeepsTheOrderAndOmitsUnknownIDs(t *testing.T) {
+	f := newFixture(t)
+	first, second := f.addShelter(), f.addShelter()
+
+	shelters, err := shelter.ListByIDs(t.Context(), f.db, []uuid.UUID{second.ID, uuid.New(), first.ID})
+
+	require.NoError(t, err)
+	assert.Equal(t, []shelter.Shelter{second, first}, shelters)
+}

@@ -203,13 +203,3 @@ func TestDelete_RemovesOnlyThatShelter(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []shelter.Shelter{kept}, shelters)
 }
-
-func TestListByIDs_KeepsTheOrderAndOmitsUnknownIDs(t *testing.T) {
-	f := newFixture(t)
-	first, second := f.addShelter(), f.addShelter()
-
-	shelters, err := shelter.ListByIDs(t.Context(), f.db, []uuid.UUID{second.ID, uuid.New(), first.ID})
-
-	require.NoError(t, err)
-	assert.Equal(t, []shelter.Shelter{second, first}, shelters)
-}

@@ -40,7 +40,7 @@ type OrderTexts struct {
 
 // RenderOrder renders announcement in every language, within the length limits.
 func (c *Catalog) RenderOrder(announcement Announcement) (OrderTexts, error) {
-	broadcasts, err := c.renderAll(maxBroadcastLength, announcement.renderBroadcast)
+	broadcasts, err := c.renderAll(broadcast.MaxBodyLength, announcement.renderBroadcast)
 	if err != nil {
 		return OrderTexts{}, err
 	}

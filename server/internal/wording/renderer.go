@@ -98,7 +98,7 @@ func (r renderer) listDistrictNames(districtIDs []string) []string {
 		}
 	}
 	for _, id := range districtIDs {
-		if _, ok := r.town.FindDistrict(id); !ok {
+		if !r.town.HasDistrict(id) {
 			names = append(names, id)
 		}
 	}

@@ -97,17 +97,14 @@ func (c *Catalog) RenderTemplate(template Template, arguments Arguments) (Texts,
 		return nil, apperror.Invalid(fields...)
 	}
 
-	return c.renderAll(maxBroadcastLength, func(r renderer) broadcast.Text {
+	return c.renderAll(broadcast.MaxBodyLength, func(r renderer) broadcast.Text {
 		return r.renderTemplate(template, arguments)
 	})
 }
 
 // getArgumentErrorCode returns "" when arguments hold a valid value for parameter.
 func (c *Catalog) getArgumentErrorCode(parameter Parameter, arguments Arguments) string {
-	isUnknownDistrict := func(id string) bool {
-		_, ok := c.town.FindDistrict(id)
-		return !ok
-	}
+	isUnknownDistrict := func(id string) bool { return !c.town.HasDistrict(id) }
 	switch {
 	case parameter == DistrictIDs && len(arguments.DistrictIDs) == 0,
 		parameter == ShelterIDs && len(arguments.Shelters) == 0,

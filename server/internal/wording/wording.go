@@ -14,12 +14,6 @@ import (
 	"machikoe/server/internal/town"
 )
 
-// The limits of broadcast.Text, in code points.
-const (
-	maxTitleLength     = 80
-	maxBroadcastLength = 2000
-)
-
 // Texts holds one text for each language.
 type Texts = map[language.Code]broadcast.Text
 
