@@ -91,9 +91,10 @@ func TestInspect_RejectsTruncatedRecording(t *testing.T) {
 }
 
 func TestInspect_RejectsFragmentWithImplausibleSampleCount(t *testing.T) {
+	const noFlagsAndMaxSampleCount = "\x00\x00\x00\x00\xff\xff\xff\xff"
 	content := readFixture(t, "fragmented.m4a")
-	const noFlagsAndMaxSampleCount = "trun\x00\x00\x00\x00\xff\xff\xff\xff"
-	copy(content[bytes.Index(content, []byte("trun")):], noFlagsAndMaxSampleCount)
+	_, runPayload, _ := bytes.Cut(content, []byte("trun"))
+	copy(runPayload, noFlagsAndMaxSampleCount)
 
 	_, err := inspect(content)
 

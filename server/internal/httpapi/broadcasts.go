@@ -26,11 +26,28 @@ func (s *Server) ListBroadcasts(w http.ResponseWriter, r *http.Request, params a
 
 	key := responsecache.Key{Name: "broadcasts:" + string(category), Parameter: cursor.String()}
 	s.servePublic(w, r, key, func(ctx context.Context) (any, error) {
-		page, err := s.Broadcasts.List(ctx, broadcast.Filter{
+		return s.loadBroadcastPage(ctx, broadcast.Filter{
 			Status: broadcast.StatusPublished, Category: broadcast.Category(category), After: cursor,
 		})
-		return api.BroadcastPage{Items: mapSlice(page.Items, toAPIBroadcast), NextCursor: toOptional(page.Next.String())}, err
 	})
+}
+
+// loadBroadcastPage adds the revision to the unfiltered first page. It reads the revision first,
+// so that a write between the two queries makes a device refetch instead of missing the write.
+func (s *Server) loadBroadcastPage(ctx context.Context, filter broadcast.Filter) (api.BroadcastPage, error) {
+	var recentRevision string
+	if filter == (broadcast.Filter{Status: broadcast.StatusPublished}) {
+		var err error
+		if recentRevision, err = s.Broadcasts.GetRecentRevision(ctx); err != nil {
+			return api.BroadcastPage{}, err
+		}
+	}
+	page, err := s.Broadcasts.List(ctx, filter)
+	return api.BroadcastPage{
+		Items:          mapSlice(page.Items, toAPIBroadcast),
+		NextCursor:     toOptional(page.Next.String()),
+		RecentRevision: toOptional(recentRevision),
+	}, err
 }
 
 func (s *Server) ListWithdrawnBroadcasts(w http.ResponseWriter, r *http.Request) {

@@ -25,7 +25,8 @@ func (f broadcastFixture) publishMany(count int) []uuid.UUID {
 func TestListBroadcasts_ReturnsEmptyArrayWithoutBroadcasts(t *testing.T) {
 	response := apptest.Start(t).Public.Get("/broadcasts")
 
-	assert.JSONEq(t, `{"items": [], "nextCursor": null}`, string(response.Body))
+	page := apptest.Decode[api.BroadcastPage](response, http.StatusOK)
+	assert.Equal(t, api.BroadcastPage{Items: []api.Broadcast{}, RecentRevision: page.RecentRevision}, page)
 }
 
 func TestListBroadcasts_OmitsDraftsAndWithdrawn(t *testing.T) {
@@ -97,6 +98,34 @@ func TestListBroadcasts_OrdersDraftByPublicationTime(t *testing.T) {
 	ids, _ := fixture.listForResidents("")
 
 	assert.Equal(t, []uuid.UUID{draft.ID, published.ID}, ids)
+}
+
+func (f broadcastFixture) getRecentRevision(query string) *string {
+	return apptest.Decode[api.BroadcastPage](f.Public.Get("/broadcasts"+query), http.StatusOK).RecentRevision
+}
+
+func TestListBroadcasts_ChangesRecentRevisionAfterAnEditOnTheSecondPage(t *testing.T) {
+	fixture := newBroadcastFixture(t)
+	oldest := fixture.publish()
+	fixture.publishMany(20)
+	revision := fixture.getRecentRevision("")
+	update := newBroadcastUpdate(oldest)
+	update.BodyJa = "中止します。"
+
+	fixture.update(oldest.ID, update)
+
+	assert.NotEqual(t, revision, fixture.getRecentRevision(""))
+}
+
+func TestListBroadcasts_OmitsRecentRevisionWithACursorOrCategory(t *testing.T) {
+	fixture := newBroadcastFixture(t)
+	fixture.publishMany(21)
+	_, nextCursor := fixture.listForResidents("")
+	require.NotNil(t, nextCursor)
+
+	for _, query := range []string{"?cursor=" + *nextCursor, "?category=general"} {
+		assert.Nil(t, fixture.getRecentRevision(query), query)
+	}
 }
 
 func TestListBroadcasts_RejectsInvalidQuery(t *testing.T) {
