@@ -99,8 +99,12 @@ func TestGet_CachesFailureForOneMinute(t *testing.T) {
 			f.isFailing.Store(false)
 			f.AdvanceClock(elapsedTime)
 
-			state, err := poller.Get(t.Context())
+			_, err := poller.Get(t.Context())
 
+			require.NoError(t, err)
+			// Get stops waiting after a timeout. RefreshIfDue joins its refresh, and is not due itself.
+			require.NoError(t, poller.RefreshIfDue(t.Context()))
+			state, err := poller.GetStored(t.Context())
 			require.NoError(t, err)
 			assert.Equal(t, expected, state.Health)
 		})

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
+	"strconv"
 	"testing"
 
 	"github.com/google/uuid"
@@ -123,6 +124,16 @@ func TestGetAudioFile_ServesRange(t *testing.T) {
 
 	assert.Equal(t, http.StatusPartialContent, response.Status)
 	assert.Equal(t, readRecording(t, "earthquake.mp3")[100:200], response.Body)
+}
+
+func TestGetAudioFile_AnswersHEADWithTheLength(t *testing.T) {
+	fixture := newBroadcastFixture(t)
+	published := fixture.attachRecording(t, fixture.publish().ID, "earthquake.mp3")
+
+	response := fixture.Public.Send(http.MethodHead, *published.AudioURL, nil)
+
+	assert.Equal(t, http.StatusOK, response.Status)
+	assert.Equal(t, strconv.Itoa(len(readRecording(t, "earthquake.mp3"))), response.Header.Get("Content-Length"))
 }
 
 func TestGetAudioFile_HidesDraftAndWithdrawn(t *testing.T) {

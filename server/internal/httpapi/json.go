@@ -83,6 +83,15 @@ func writeResult(w http.ResponseWriter, r *http.Request, body any, err error) {
 	writeJSON(w, http.StatusOK, body)
 }
 
+// writeStatus responds with err, or else with status and no body.
+func writeStatus(w http.ResponseWriter, r *http.Request, status int, err error) {
+	if err != nil {
+		writeError(w, r, err)
+		return
+	}
+	w.WriteHeader(status)
+}
+
 func writeJSON(w http.ResponseWriter, status int, body any) {
 	w.Header().Set("Content-Type", "application/json")
 	encodeJSON(w, status, body)

@@ -35,12 +35,3 @@ func (s *Server) ConfirmPasswordReset(w http.ResponseWriter, r *http.Request) {
 	}
 	writeStatus(w, r, http.StatusNoContent, s.Staff.ConfirmPasswordReset(r.Context(), input))
 }
-
-// writeStatus responds with err, or else with status and no body.
-func writeStatus(w http.ResponseWriter, r *http.Request, status int, err error) {
-	if err != nil {
-		writeError(w, r, err)
-		return
-	}
-	w.WriteHeader(status)
-}

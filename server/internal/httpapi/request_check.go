@@ -3,10 +3,9 @@ package httpapi
 import (
 	"net/http"
 	"net/url"
-	"strings"
-	"unicode/utf8"
 
 	"machikoe/server/internal/apperror"
+	"machikoe/server/internal/validation"
 )
 
 // checkedHeaders are those that the API interprets. Any other header may hold any bytes, so that
@@ -29,21 +28,17 @@ func validateRequest(r *http.Request) error {
 	if r.ContentLength > maxJSONBodyBytes && !isUpload(r) {
 		return apperror.TooLarge(maxJSONBodyBytes)
 	}
-	if !isValidText(r.URL.Path) {
+	if !validation.IsStorableText(r.URL.Path) {
 		return apperror.Malformed("the path contains NUL or invalid UTF-8")
 	}
 	// URL.Query would silently drop a malformed parameter, and with it a filter.
-	if query, err := url.QueryUnescape(r.URL.RawQuery); err != nil || !isValidText(query) {
+	if query, err := url.QueryUnescape(r.URL.RawQuery); err != nil || !validation.IsStorableText(query) {
 		return apperror.Malformed("the query contains an invalid escape, NUL or invalid UTF-8")
 	}
 	for _, name := range checkedHeaders {
-		if !isValidText(r.Header.Get(name)) {
+		if !validation.IsStorableText(r.Header.Get(name)) {
 			return apperror.Malformed("header %s contains invalid UTF-8", name)
 		}
 	}
 	return nil
-}
-
-func isValidText(text string) bool {
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
 }

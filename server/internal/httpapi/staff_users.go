@@ -28,7 +28,7 @@ func (s *Server) InviteStaffUser(w http.ResponseWriter, r *http.Request, _ api.I
 
 func (s *Server) UpdateStaffUser(w http.ResponseWriter, r *http.Request, id api.ID) {
 	var body api.StaffUserUpdate
-	if !readJSON(w, r, &body) {
+	if !readJSON(w, r, &body, "isActive") {
 		return
 	}
 	s.serveWrite(w, r, http.StatusOK, body, func(ctx context.Context, tx *postgres.Tx, actor audit.Actor) (any, error) {

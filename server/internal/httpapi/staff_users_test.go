@@ -215,3 +215,14 @@ func TestUpdateStaffUser_RejectsUnknownID(t *testing.T) {
 
 	response.RequireProblem(http.StatusNotFound, "not_found")
 }
+
+func TestUpdateStaffUser_RequiresIsActive(t *testing.T) {
+	instance := apptest.Start(t)
+	user := instance.CreateUser(staff.RoleEditor)
+	body := map[string]any{"role": "admin", "version": user.Version}
+
+	response := instance.SignIn(staff.RoleAdmin).Put("/staff/users/"+user.ID.String(), body)
+
+	problem := response.RequireProblem(http.StatusUnprocessableEntity, "validation_failed")
+	assert.Equal(t, []api.FieldError{{Field: "isActive", Code: "required"}}, *problem.Errors)
+}

@@ -26,11 +26,6 @@ func IsUnavailable(err error) bool {
 		errors.Is(err, context.DeadlineExceeded)
 }
 
-// IsUniqueViolation reports whether err is a violated unique constraint.
-func IsUniqueViolation(err error) bool {
-	return hasSQLState(err, "23505")
-}
-
 // IsInvalidText reports whether PostgreSQL refused a value because it
 // contains NUL or invalid UTF-8.
 func IsInvalidText(err error) bool {

@@ -53,11 +53,16 @@ func TrimText(text string) string {
 	})
 }
 
+// IsStorableText reports whether text is valid UTF-8 without NUL, as PostgreSQL requires.
+func IsStorableText(text string) bool {
+	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+}
+
 func newValidator() *validator.Validate {
 	instance := validator.New(validator.WithRequiredStructEnabled())
 	instance.RegisterTagNameFunc(getJSONName)
 	if err := errors.Join(
-		instance.RegisterValidation("text", isStorableText),
+		instance.RegisterValidation("text", isTextField),
 		instance.RegisterValidation("language", isLanguageCode),
 	); err != nil {
 		panic(err)
@@ -65,9 +70,8 @@ func newValidator() *validator.Validate {
 	return instance
 }
 
-func isStorableText(field validator.FieldLevel) bool {
-	text := field.Field().String()
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+func isTextField(field validator.FieldLevel) bool {
+	return IsStorableText(field.Field().String())
 }
 
 func isLanguageCode(field validator.FieldLevel) bool {
