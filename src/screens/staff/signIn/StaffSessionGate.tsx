@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IsContentHiddenContext } from '../../../components/common';
 import type { RouteName } from '../../../navigation/routes';
 import { useStaffSessionStatus } from '../../../queries/staffSession';
 import { SignInForm } from './SignInForm';
@@ -37,7 +38,11 @@ function StaffSessionGate({ children }: PropsWithChildren) {
   return (
     <>
       {(status === 'signedIn' || isExpired) && (
-        <View style={isExpired ? styles.hidden : styles.fill}>{children}</View>
+        <View style={isExpired ? styles.hidden : styles.fill}>
+          <IsContentHiddenContext value={isExpired}>
+            {children}
+          </IsContentHiddenContext>
+        </View>
       )}
       {(status === 'signedOut' || isExpired) && isFocused && <SignInForm />}
     </>
