@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 
 import { toApiError } from '../../api/errors';
-import { getErrorMessage } from '../../i18n/errorMessages';
+import { getWriteErrorMessage } from '../../i18n/writeErrorMessage';
 import { ConfirmDialog, Notice } from '../common';
 
 interface RemovalDialogProps extends PropsWithChildren {
@@ -28,13 +28,9 @@ export function RemovalDialog({
       onClose();
       onRemoved?.();
     },
-    onError: error => {
-      // A dialog would cover the sign-in form.
-      if (toApiError(error).status === 401) {
-        onClose();
-      }
-    },
   });
+  const errorMessage =
+    removal.error && getWriteErrorMessage(toApiError(removal.error));
 
   return (
     <ConfirmDialog
@@ -45,12 +41,8 @@ export function RemovalDialog({
       onConfirm={() => removal.mutate()}
       onCancel={onClose}
     >
-      {removal.error && (
-        <Notice
-          isAlert
-          tone="emergency"
-          message={getErrorMessage(toApiError(removal.error))}
-        />
+      {errorMessage && (
+        <Notice isAlert tone="emergency" message={errorMessage} />
       )}
       {children}
     </ConfirmDialog>

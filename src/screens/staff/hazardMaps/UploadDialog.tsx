@@ -15,7 +15,6 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getWriteErrorMessage } from '../../../i18n/writeErrorMessage';
 import { useUploadHazardMap } from '../../../queries/staffHazardMaps';
-import { useStaffSessionStatus } from '../../../queries/staffSession';
 import type { PickedDocument } from '../../../services';
 
 interface UploadDialogProps {
@@ -34,7 +33,6 @@ export function UploadDialog({
 }: UploadDialogProps) {
   const { t } = useTranslation();
   const { formatFileSize, formatNumber } = useFormatters();
-  const isSignedIn = useStaffSessionStatus() === 'signedIn';
   const upload = useUploadHazardMap();
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController>(null);
@@ -73,8 +71,7 @@ export function UploadDialog({
 
   return (
     <Dialog
-      // A dialog would cover the sign-in form. The file stays selected.
-      isVisible={isSignedIn}
+      isVisible
       title={t(`hazardMaps.name.${kind}`)}
       message={
         fileErrorMessage ? undefined : t('staffShelters.maps.publishMessage')

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { categories } from '../../../broadcastEditing/formValues';
 import {
   categoryStyles,
-  IconTile,
   ListGroup,
   ListRow,
   Screen,
@@ -16,7 +15,6 @@ import { StaffQueryError } from '../../../components/staff/StaffQueryError';
 import { useLanguage } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useBroadcastTemplates } from '../../../queries/broadcastTemplates';
-import { useIsLargeText } from '../../../theme';
 
 const TEMPLATE_ICONS: Partial<Record<string, IconName>> = {
   strongEarthquake: 'earthquake',
@@ -41,7 +39,6 @@ export function StaffTemplatesScreen({
 }: ScreenProps<'StaffTemplates'>) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isLargeText = useIsLargeText();
   const query = useBroadcastTemplates();
 
   return (
@@ -61,15 +58,8 @@ export function StaffTemplatesScreen({
                   <ListRow
                     key={template.id}
                     title={template.names[language] ?? template.id}
-                    leading={
-                      !isLargeText && (
-                        <IconTile
-                          icon={TEMPLATE_ICONS[template.id] ?? 'campaign'}
-                          tone={categoryStyles[category].tone}
-                          size={36}
-                        />
-                      )
-                    }
+                    icon={TEMPLATE_ICONS[template.id] ?? 'campaign'}
+                    iconTone={categoryStyles[category].tone}
                     onPress={() =>
                       navigation.navigate('StaffTemplateForm', { template })
                     }

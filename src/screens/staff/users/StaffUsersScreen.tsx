@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { StaffUser } from '../../../api/staffAccounts';
 import {
   Button,
-  IconTile,
   ListGroup,
   ListRow,
   Screen,
@@ -16,7 +15,6 @@ import { StaffQueryError } from '../../../components/staff/StaffQueryError';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useStaffUsers } from '../../../queries/staffAccounts';
 import { useStaffUser } from '../../../queries/staffSession';
-import { useIsLargeText } from '../../../theme';
 import { getUserStatus, statusTones, userStatuses } from './userStatus';
 
 export function StaffUsersScreen({ navigation }: ScreenProps<'StaffUsers'>) {
@@ -60,21 +58,13 @@ export function StaffUsersScreen({ navigation }: ScreenProps<'StaffUsers'>) {
 function UserRow({ user }: { user: StaffUser }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const isCurrentUser = useStaffUser()?.email === user.email;
   const roleName = t(`staffAccounts.roles.${user.role}.name`);
 
   return (
     <ListRow
-      leading={
-        !isLargeText && (
-          <IconTile
-            icon={roleIcons[user.role]}
-            tone={statusTones[getUserStatus(user)]}
-            size={40}
-          />
-        )
-      }
+      icon={roleIcons[user.role]}
+      iconTone={statusTones[getUserStatus(user)]}
       title={user.email}
       titleLanguage="en"
       subtitle={
