@@ -16,6 +16,7 @@ interface RemovalDialogProps extends PropsWithChildren {
 
 /** Confirms a destructive request. After a failure it stays open, so confirming again retries. */
 export function RemovalDialog({
+  message,
   sendRequest,
   onRemoved,
   onClose,
@@ -35,6 +36,8 @@ export function RemovalDialog({
   return (
     <ConfirmDialog
       {...texts}
+      // With large text, the message would push the error out of view.
+      message={errorMessage ? undefined : message}
       isVisible
       isDestructive
       isBusy={removal.isPending}

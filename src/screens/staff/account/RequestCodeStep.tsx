@@ -7,10 +7,10 @@ import {
   Button,
   IconTile,
   Notice,
-  Screen,
-  Text,
+  Screen
 } from '../../../components/common';
 import { EmailField } from '../../../components/staff/EmailField';
+import { FormIntroduction } from '../../../components/staff/FormIntroduction';
 import { useRequestPasswordReset } from '../../../queries/staffAccounts';
 import { emailSchema } from '../../../utils/emailSchema';
 import { setSubmitError } from './formErrors';
@@ -47,8 +47,7 @@ export function RequestCodeStep({ onContinue }: RequestCodeStepProps) {
 
   return (
     <Screen title={t('staffAccounts.reset.title')}>
-      <IconTile icon="lock-reset" size={56} />
-      <Text color="textSecondary">{t('staffAccounts.reset.introduction')}</Text>
+<FormIntroduction text={t('staffAccounts.reset.introduction')}><IconTile icon="lock-reset" size={56} /></FormIntroduction>
       <EmailField
         control={control}
         name="email"

@@ -5,6 +5,9 @@ import { mockGetResponse } from '../../../../test/mockServer';
 import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 
+// FlatList renders its rows from a timer, which would otherwise run outside act().
+jest.useFakeTimers();
+
 async function renderEntries(...items: object[]) {
   mockGetResponse('/staff/audit-log', { items, nextCursor: null });
   signInAsStaff();

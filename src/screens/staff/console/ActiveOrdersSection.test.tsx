@@ -31,7 +31,7 @@ it('stops saying that no order is in force once a refresh fails', async () => {
   void queryClient.invalidateQueries();
 
   await waitFor(() =>
-    expect(screen.queryByText('No orders in force')).toBeNull(),
+    expect(screen.queryByText('No orders in force')).not.toBeOnTheScreen(),
   );
 });
 

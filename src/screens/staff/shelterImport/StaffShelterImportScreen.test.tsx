@@ -8,6 +8,9 @@ import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import type { Schemas } from '../../../api/types';
 
+// FlatList renders its rows from a timer, which would otherwise run outside act().
+jest.useFakeTimers();
+
 const report: Schemas['ShelterImportReport'] = {
   ignoredColumns: ['電話番号', '標高'],
   ignoredSheets: ['福祉避難所'],

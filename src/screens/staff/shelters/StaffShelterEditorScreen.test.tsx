@@ -91,7 +91,7 @@ describe('StaffShelterEditorScreen', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    await waitFor(() => expect(screen.queryByLabelText('Capacity')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Capacity')).not.toBeOnTheScreen());
   });
 
   it('warns before deleting an open shelter', async () => {

@@ -11,6 +11,9 @@ import { renderRoute } from '../../../../test/render';
 import { signInAsStaff } from '../../../../test/staffSession';
 import type { Shelter } from '../../../api/shelters';
 
+// FlatList renders its rows from a timer, which would otherwise run outside act().
+jest.useFakeTimers();
+
 const school = buildShelter();
 const hall = buildShelter({
   id: 'hall',

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { toApiError } from '../../../api/errors';
@@ -10,10 +10,10 @@ import {
   AppMark,
   Button,
   Notice,
-  Screen,
-  Text,
+  Screen
 } from '../../../components/common';
 import { EmailField } from '../../../components/staff/EmailField';
+import { FormIntroduction } from '../../../components/staff/FormIntroduction';
 import { PasswordField } from '../../../components/staff/PasswordField';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useSignIn } from '../../../queries/staffSession';
@@ -52,12 +52,7 @@ export function SignInForm() {
           message={t('staff.signIn.inputKept')}
         />
       ) : (
-        <View style={styles.introduction}>
-          <AppMark size={56} />
-          <Text color="textSecondary" align="center">
-            {t('staff.signIn.introduction')}
-          </Text>
-        </View>
+<FormIntroduction text={t('staff.signIn.introduction')}><AppMark size={56} /></FormIntroduction>
       )}
       <EmailField
         control={control}
@@ -109,10 +104,5 @@ function SignInError({ error }: { error: Error }) {
 }
 
 const styles = StyleSheet.create({
-  introduction: {
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.lg,
-  },
   submit: { marginTop: spacing.sm },
 });
