@@ -5,7 +5,10 @@ import { spacing } from '../../theme';
 import { Text } from '../common';
 
 /** Centres an image, its child, and `text` above a form that needs no session. */
-export function FormIntroduction({ text, children }: PropsWithChildren<{ text: string }>) {
+export function FormIntroduction({
+  text,
+  children,
+}: PropsWithChildren<{ text: string }>) {
   return (
     <View style={styles.introduction}>
       {children}
@@ -17,5 +20,9 @@ export function FormIntroduction({ text, children }: PropsWithChildren<{ text: s
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
 });

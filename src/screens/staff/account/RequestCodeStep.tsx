@@ -3,12 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  Button,
-  IconTile,
-  Notice,
-  Screen
-} from '../../../components/common';
+import { Button, IconTile, Notice, Screen } from '../../../components/common';
 import { EmailField } from '../../../components/staff/EmailField';
 import { FormIntroduction } from '../../../components/staff/FormIntroduction';
 import { useRequestPasswordReset } from '../../../queries/staffAccounts';
@@ -47,7 +42,9 @@ export function RequestCodeStep({ onContinue }: RequestCodeStepProps) {
 
   return (
     <Screen title={t('staffAccounts.reset.title')}>
-<FormIntroduction text={t('staffAccounts.reset.introduction')}><IconTile icon="lock-reset" size={56} /></FormIntroduction>
+      <FormIntroduction text={t('staffAccounts.reset.introduction')}>
+        <IconTile icon="lock-reset" size={56} />
+      </FormIntroduction>
       <EmailField
         control={control}
         name="email"

@@ -91,7 +91,9 @@ describe('StaffShelterEditorScreen', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    await waitFor(() => expect(screen.queryByLabelText('Capacity')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Capacity')).not.toBeOnTheScreen(),
+    );
   });
 
   it('warns before deleting an open shelter', async () => {

@@ -6,12 +6,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { toApiError } from '../../../api/errors';
-import {
-  AppMark,
-  Button,
-  Notice,
-  Screen
-} from '../../../components/common';
+import { AppMark, Button, Notice, Screen } from '../../../components/common';
 import { EmailField } from '../../../components/staff/EmailField';
 import { FormIntroduction } from '../../../components/staff/FormIntroduction';
 import { PasswordField } from '../../../components/staff/PasswordField';
@@ -52,7 +47,9 @@ export function SignInForm() {
           message={t('staff.signIn.inputKept')}
         />
       ) : (
-<FormIntroduction text={t('staff.signIn.introduction')}><AppMark size={56} /></FormIntroduction>
+        <FormIntroduction text={t('staff.signIn.introduction')}>
+          <AppMark size={56} />
+        </FormIntroduction>
       )}
       <EmailField
         control={control}
