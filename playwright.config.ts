@@ -7,6 +7,7 @@ export default defineConfig({
   outputDir: 'build/test-results',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
