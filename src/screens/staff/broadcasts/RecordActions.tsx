@@ -17,6 +17,8 @@ export function RecordActions({ broadcast }: { broadcast: StaffBroadcast }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const isDraft = broadcast.status === 'draft';
   const action = isDraft ? 'delete' : 'withdraw';
+  // A retraction can restore an order that was replaced, so its text must not change.
+  const isEditable = broadcast.orderLevel === undefined;
 
   const handleRemoved = () => {
     showToast(t(`staff.record.${action}.done`));
@@ -33,15 +35,17 @@ export function RecordActions({ broadcast }: { broadcast: StaffBroadcast }) {
           label={t(`staff.record.${action}.label`)}
           onPress={() => setIsConfirming(true)}
         />
-        <Button
-          icon="edit"
-          label={t(isDraft ? 'staff.record.editDraft' : 'common.edit')}
-          onPress={() =>
-            navigation.navigate('StaffBroadcastEditor', {
-              broadcastId: broadcast.id,
-            })
-          }
-        />
+        {isEditable && (
+          <Button
+            icon="edit"
+            label={t(isDraft ? 'staff.record.editDraft' : 'common.edit')}
+            onPress={() =>
+              navigation.navigate('StaffBroadcastEditor', {
+                broadcastId: broadcast.id,
+              })
+            }
+          />
+        )}
       </ButtonRow>
       {isConfirming && (
         <RemovalDialog

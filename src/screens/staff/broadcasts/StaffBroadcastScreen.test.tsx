@@ -40,6 +40,13 @@ it('offers only audio for the broadcast of an active order', async () => {
   expect(screen.queryByRole('button', { name: /Edit|Withdraw/ })).toBeNull();
 });
 
+it('offers no edit for the broadcast of a replaced order', async () => {
+  await renderRecord({ orderLevel: 3, orderStatus: 'superseded' });
+
+  expect(screen.getByRole('button', { name: 'Withdraw' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
 it('reports a failed removal inside its dialog', async () => {
   await renderRecord({ audioUrl: '/files/audio/a.mp3', audioDurationSec: 26 });
   fireEvent.press(screen.getByRole('button', { name: 'Remove the recording' }));
